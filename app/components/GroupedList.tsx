@@ -1,0 +1,104 @@
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+
+import { METRICS } from '@app/theme';
+
+import { GroupedCell } from './GroupedCell';
+import { SectionTitle } from './SectionText';
+
+export interface GroupedListSection<Row> {
+  key: string;
+  title?: string;
+  titleAction?: ReactNode;
+  rows: readonly Row[];
+}
+
+interface GroupedListProps<Row> {
+  /** Memoize it for long lists. Sections without rows are left out. */
+  sections: readonly GroupedListSection<Row>[];
+  header?: ReactElement;
+  footer?: ReactElement;
+  emptyState?: ReactElement;
+  getRowKey(row: Row): string;
+  renderRow(row: Row, index: number): ReactElement;
+  onEndReached?(): void;
+}
+
+type ListItem<Row> =
+  | { type: 'title'; section: GroupedListSection<Row> }
+  | { type: 'row'; section: GroupedListSection<Row>; row: Row; index: number };
+
+function flattenSections<Row>(
+  sections: readonly GroupedListSection<Row>[],
+): ListItem<Row>[] {
+  const items: ListItem<Row>[] = [];
+  for (const section of sections) {
+    if (section.rows.length > 0) {
+      items.push({ type: 'title', section });
+      section.rows.forEach((row, index) =>
+        items.push({ type: 'row', section, row, index }),
+      );
+    }
+  }
+  return items;
+}
+
+/** A virtualized list of inset cards. */
+export function GroupedList<Row>({
+  sections,
+  header,
+  footer,
+  emptyState,
+  getRowKey,
+  renderRow,
+  onEndReached,
+}: GroupedListProps<Row>): ReactElement {
+  const items = useMemo(() => flattenSections(sections), [sections]);
+
+  function renderItem({ item }: { item: ListItem<Row> }): ReactElement {
+    const { title, titleAction, rows } = item.section;
+    if (item.type === 'row') {
+      return (
+        <GroupedCell
+          isFirst={item.index === 0}
+          isLast={item.index === rows.length - 1}
+        >
+          {renderRow(item.row, item.index)}
+        </GroupedCell>
+      );
+    }
+    return title === undefined ? (
+      <View style={styles.sectionGap} />
+    ) : (
+      <SectionTitle title={title} action={titleAction} />
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={item =>
+        item.type === 'row'
+          ? `${item.section.key}:${getRowKey(item.row)}`
+          : item.section.key
+      }
+      getItemType={item => item.type}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={emptyState}
+      contentContainerStyle={styles.content}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      // A row that is added at the top must become visible.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={onEndReached}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: METRICS.margin, paddingHorizontal: METRICS.margin },
+  sectionGap: { height: METRICS.gap },
+});

@@ -1,0 +1,51 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+
+import { usePalette } from '@app/hooks/usePalette';
+import { METRICS } from '@app/theme';
+
+interface ModalCardProps {
+  label: string;
+  /** `bottom` keeps the card within reach of a thumb. */
+  position?: 'center' | 'bottom';
+  /** Called for a tap outside the card and for the Android back button. */
+  onDismiss(): void;
+}
+
+/** A card above a scrim, shown for as long as it is mounted. */
+export function ModalCard({
+  label,
+  position = 'center',
+  onDismiss,
+  children,
+}: PropsWithChildren<ModalCardProps>): ReactElement {
+  const palette = usePalette();
+  return (
+    <Portal>
+      <Modal
+        visible
+        overlayAccessibilityLabel="Close"
+        style={[styles.wrapper, position === 'bottom' && styles.bottomWrapper]}
+        contentContainerStyle={[
+          styles.card,
+          { backgroundColor: palette.surface },
+        ]}
+        onDismiss={onDismiss}
+      >
+        <ScrollView alwaysBounceVertical={false}>
+          <View role="dialog" aria-label={label} style={styles.content}>
+            {children}
+          </View>
+        </ScrollView>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { alignItems: 'center', padding: METRICS.margin },
+  bottomWrapper: { justifyContent: 'flex-end', padding: METRICS.gap },
+  card: { borderRadius: 20, maxHeight: '100%', maxWidth: 420, width: '100%' },
+  content: { gap: METRICS.gap, padding: 20 },
+});

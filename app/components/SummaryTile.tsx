@@ -1,0 +1,89 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatNumber } from '@app/data/formatting';
+import { usePalette } from '@app/hooks/usePalette';
+import { METRICS, type Tone } from '@app/theme';
+
+import { AppText } from './AppText';
+import { ControlText } from './ControlText';
+import { Icon, type IconName } from './Icon';
+import { PressableView } from './PressableView';
+
+/** Longer numbers use a smaller font to fit the tile. */
+const MAX_LARGE_NUMBER = 99_999;
+
+interface SummaryTileProps {
+  icon: IconName;
+  tone: Tone;
+  label: string;
+  count: number;
+  onPress?(): void;
+}
+
+/** A count with its label. A count of zero is gray. */
+export function SummaryTile({
+  icon,
+  tone,
+  label,
+  count,
+  onPress,
+}: SummaryTileProps): ReactElement {
+  const palette = usePalette();
+  const Container = onPress ? PressableView : View;
+  return (
+    <Container
+      accessible
+      accessibilityRole={onPress ? 'button' : 'summary'}
+      accessibilityLabel={`${label}: ${formatNumber(count)}`}
+      style={[styles.tile, { backgroundColor: palette.surface }]}
+      onPress={onPress}
+    >
+      <View style={styles.topRow}>
+        <Icon
+          name={icon}
+          size={26}
+          color={count === 0 ? 'secondaryText' : tone}
+        />
+        <ControlText
+          variant={count > MAX_LARGE_NUMBER ? 'headline' : 'largeTitle'}
+          color={count === 0 ? 'secondaryText' : 'text'}
+        >
+          {formatNumber(count)}
+        </ControlText>
+      </View>
+      <AppText variant="callout" color="secondaryText">
+        {label}
+      </AppText>
+    </Container>
+  );
+}
+
+/** Arranges summary tiles in two columns. */
+export function SummaryTileGrid({ children }: PropsWithChildren): ReactElement {
+  return <View style={styles.grid}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: METRICS.gap,
+    paddingTop: METRICS.gap,
+  },
+  tile: {
+    borderRadius: METRICS.radius,
+    flexBasis: '40%',
+    flexGrow: 1,
+    gap: 2,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  topRow: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    minHeight: 32,
+  },
+});
