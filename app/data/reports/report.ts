@@ -1,0 +1,20 @@
+import dayjs from 'dayjs';
+
+import type { FinishedSession } from '../session';
+import { sanitizeFileName } from './fileName';
+
+export interface Report {
+  fileName: string;
+  mimeType: string;
+  text: string;
+}
+
+/** Joins the list name, the local finish time and `suffix`, such as "report.csv". */
+export function createReportFileName(
+  session: FinishedSession,
+  suffix: string,
+): string {
+  const listName = sanitizeFileName(session.checklistSnapshotName);
+  const finishTime = dayjs(session.finishedAt).format('YYYY-MM-DD HHmm');
+  return `${listName} ${finishTime} ${suffix}`;
+}
