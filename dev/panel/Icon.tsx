@@ -1,0 +1,10 @@
+import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+import type { ReactElement } from 'react';
+
+export function Icon({ name }: { name: keyof typeof glyphMap }): ReactElement {
+  return (
+    <span aria-hidden className="icon">
+      {String.fromCodePoint(glyphMap[name])}
+    </span>
+  );
+}

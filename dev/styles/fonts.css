@@ -1,0 +1,35 @@
+/* The weight range stops the browser from emboldening a face that is already bold. */
+@font-face {
+  font-family: Inter-Regular;
+  font-weight: 100 900;
+  src: url('../../assets/fonts/Inter-Regular.ttf');
+}
+
+@font-face {
+  font-family: Inter-Medium;
+  font-weight: 100 900;
+  src: url('../../assets/fonts/Inter-Medium.ttf');
+}
+
+@font-face {
+  font-family: Inter-SemiBold;
+  font-weight: 100 900;
+  src: url('../../assets/fonts/Inter-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: Inter-Bold;
+  font-weight: 100 900;
+  src: url('../../assets/fonts/Inter-Bold.ttf');
+}
+
+@font-face {
+  font-family: JetBrainsMono-Medium;
+  font-weight: 100 900;
+  src: url('../../assets/fonts/JetBrainsMono-Medium.ttf');
+}
+
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
