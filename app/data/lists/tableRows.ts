@@ -1,0 +1,175 @@
+import Papa from 'papaparse';
+
+import { trimCode } from '../codeText';
+import { unquoteCell, unwrapTextFormula } from './cells';
+import type { EntryCollector } from './EntryCollector';
+import type { TableLayout } from './layout';
+import { isNumberContinuation, parseQuantity } from './quantity';
+import { REJECTION_REASONS, SKIP_REASONS } from './reasons';
+import { findRowEnd, getQuoteState, spansSeveralRows } from './rowBoundaries';
+
+const LINE_BREAKS = /\n+/g;
+
+/** The body of a list: the lines from `startIndex` up to, but excluding, `endIndex`. */
+export interface ListBody {
+  lines: readonly string[];
+  startIndex: number;
+  endIndex: number;
+  /** The header row's text, which a paginated report repeats. */
+  headerText: string | null;
+}
+
+/** Well-formed CSV rows and the number of each one's first line. */
+interface Rows {
+  texts: string[];
+  lineNumbers: number[];
+}
+
+/**
+ * Groups the lines into rows and reports all other lines. Papa Parse would let an
+ * unclosed quote absorb the rows after it, so a malformed row never reaches it.
+ */
+function collectRows(
+  collector: EntryCollector,
+  { lines, startIndex, endIndex, headerText }: ListBody,
+  table: TableLayout,
+): Rows {
+  const rows: Rows = { texts: [], lineNumbers: [] };
+  // A search from any line before this index would end on the same line, and fail again.
+  let failedSearchIndex = 0;
+  for (let index = startIndex; index < endIndex; index += 1) {
+    const lineNo = index + 1;
+    let text = lines[index] ?? '';
+    const trimmedText = text && trimCode(text);
+    if (
+      trimmedText === '' ||
+      collector.consumeNonDataLine(lineNo, trimmedText)
+    ) {
+      continue;
+    }
+    if (trimmedText === headerText) {
+      collector.skipLine(lineNo, trimmedText, SKIP_REASONS.header);
+      continue;
+    }
+    let state = getQuoteState(text, table.separator);
+    if (state === 'open' && index >= failedSearchIndex) {
+      const { lastIndex, isClosed } = findRowEnd(
+        lines,
+        index,
+        endIndex,
+        table.separator,
+      );
+      const rowLines = lines.slice(index, lastIndex + 1);
+      if (isClosed && !spansSeveralRows(rowLines, table)) {
+        text = rowLines.join('\n');
+        state = 'closed';
+        index = lastIndex;
+      } else {
+        failedSearchIndex = lastIndex;
+      }
+    }
+    if (state === 'closed') {
+      rows.texts.push(text);
+      rows.lineNumbers.push(lineNo);
+    } else {
+      collector.rejectLine(
+        lineNo,
+        trimmedText,
+        REJECTION_REASONS.malformedQuotes,
+      );
+    }
+  }
+  return rows;
+}
+
+function getCell(cells: readonly string[], column: number | null): string {
+  const cell = column === null ? undefined : cells[column];
+  if (cell === undefined) {
+    return '';
+  }
+  // Papa Parse keeps the quotes of a cell that has a space before them.
+  return (cell[0] === ' ' ? unquoteCell(cell) : null) ?? trimCode(cell);
+}
+
+/** Whether an unquoted separator may have moved the code or the quantity to a later cell. */
+function hasShiftedCells(
+  cells: readonly string[],
+  { columns, columnCount, usualCellCount }: TableLayout,
+): boolean {
+  if (cells.length <= columnCount) {
+    return false;
+  }
+  const firstExtraColumn =
+    cells.length > usualCellCount
+      ? Math.min(Math.max(columns.code, columns.quantity ?? 0) + 1, columnCount)
+      : columnCount;
+  return cells.slice(firstExtraColumn).some(cell => trimCode(cell) !== '');
+}
+
+/** Adds the row `text` from its `cells`. Returns the reason for rejecting it, or `null`. */
+function readRow(
+  collector: EntryCollector,
+  lineNo: number,
+  text: string,
+  cells: readonly string[],
+  table: TableLayout,
+): string | null {
+  const { columns, separator } = table;
+  if (hasShiftedCells(cells, table)) {
+    return REJECTION_REASONS.extraCells;
+  }
+  const codeCell = getCell(cells, columns.code);
+  let descriptionCell = getCell(cells, columns.description);
+  if (text.includes('\n')) {
+    if (codeCell.includes('\n')) {
+      return REJECTION_REASONS.codeLineBreak;
+    }
+    descriptionCell = descriptionCell.replace(LINE_BREAKS, ' ');
+  }
+  if (columns.quantity === null) {
+    return collector.addRow(lineNo, codeCell, 1, descriptionCell);
+  }
+  const quantityCell = getCell(cells, columns.quantity);
+  if (
+    separator === ',' &&
+    columns.description === columns.quantity + 1 &&
+    isNumberContinuation(descriptionCell) &&
+    /^\d{3}\b/.test(descriptionCell) &&
+    text.includes(`${quantityCell},${descriptionCell}`)
+  ) {
+    return REJECTION_REASONS.ambiguousDescription;
+  }
+  const quantity = parseQuantity(unwrapTextFormula(quantityCell), separator);
+  return collector.addRow(lineNo, codeCell, quantity, descriptionCell);
+}
+
+export function readTableRows(
+  collector: EntryCollector,
+  body: ListBody,
+  table: TableLayout,
+): void {
+  const { texts, lineNumbers } = collectRows(collector, body, table);
+  // The outer line breaks exempt the first row from BOM removal and let the last one end in spaces.
+  const { data } = Papa.parse<string[]>(`\n${texts.join('\n')}\n`, {
+    delimiter: table.separator,
+    newline: '\n',
+  });
+  for (let index = 0; index < texts.length; index += 1) {
+    const lineNo = lineNumbers[index] ?? 0;
+    const text = texts[index] ?? '';
+    const reason = readRow(
+      collector,
+      lineNo,
+      text,
+      data[index + 1] ?? [],
+      table,
+    );
+    if (reason !== null) {
+      collector.rejectLine(
+        lineNo,
+        trimCode(text.split('\n').join(' ')),
+        reason,
+      );
+    }
+  }
+}
