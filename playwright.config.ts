@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { defineConfig } from '@playwright/test';
 
 import { getLaunchOptions } from './dev/automation/chromium';
@@ -11,8 +13,12 @@ import {
 } from './e2e/support/environment';
 
 const STORYBOOK_DIRECTORY = `${OUTPUT_DIRECTORY}/storybook`;
-// The timeouts allow for empty caches on two cores.
-const SERVER_TIMEOUT_MS = 300_000;
+const SERVER_OPTIONS = {
+  // Allows for empty caches on two cores.
+  timeout: 300_000,
+  // Lets Vite remove its lock file.
+  gracefulShutdown: { signal: 'SIGTERM', timeout: 5_000 },
+} as const;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -32,16 +38,17 @@ export default defineConfig({
   },
   webServer: [
     {
+      ...SERVER_OPTIONS,
       name: 'preview',
       command: `npx vite --port ${PREVIEW_PORT} --strictPort`,
+      env: { PREVIEW_CACHE_DIRECTORY: path.resolve(OUTPUT_DIRECTORY, 'cache') },
       url: PREVIEW_URL,
-      timeout: SERVER_TIMEOUT_MS,
     },
     {
+      ...SERVER_OPTIONS,
       name: 'storybook',
-      command: `${getStorybookBuildCommand(STORYBOOK_DIRECTORY)} && npx vite preview . --outDir ${STORYBOOK_DIRECTORY} --port ${STORYBOOK_PORT} --strictPort`,
+      command: `${getStorybookBuildCommand(STORYBOOK_DIRECTORY)} && npx vite preview ${OUTPUT_DIRECTORY} --outDir storybook --host 127.0.0.1 --port ${STORYBOOK_PORT} --strictPort`,
       url: `${STORYBOOK_URL}/index.json`,
-      timeout: SERVER_TIMEOUT_MS,
     },
   ],
 });

@@ -21,7 +21,7 @@ const EXTENSIONS = [
 export const BUNDLER_OPTIONS = {
   // react-native-toast-message publishes JSX in .js files.
   moduleTypes: { '.js': 'jsx' },
-  checks: { moduleLevelDirective: false },
+  checks: { bundlerTimings: false, moduleLevelDirective: false },
 } as const;
 
 function resolvePath(relativePath: string): string {
@@ -59,6 +59,8 @@ function createWorkletsPlugin(): Plugin {
 
 export default defineConfig(({ mode }) => ({
   root: resolvePath('dev'),
+  // Vite allows one dev server for each cache directory, so the e2e server sets its own.
+  cacheDir: process.env.PREVIEW_CACHE_DIRECTORY,
   plugins: [createWorkletsPlugin()],
   server: { host: '127.0.0.1' },
   define: {
