@@ -23,12 +23,13 @@ const SYMBOLOGIES: readonly Symbology[] = [
   { name: 'code-128', barcodeType: 'code-128', formats: ['code_128'] },
   { name: 'data-matrix', barcodeType: 'data-matrix', formats: ['data_matrix'] },
   { name: 'ean-8', barcodeType: 'ean-upc', formats: ['ean_8'] },
-  { name: 'ean-13', barcodeType: 'ean-upc', formats: ['ean_13'] },
+  // The decoder expands a UPC-E value to its 13-digit EAN-13 form.
+  { name: 'ean-13', barcodeType: 'ean-upc', formats: ['ean_13', 'upc_e'] },
   { name: 'itf', barcodeType: 'itf', formats: ['itf', 'itf_14'] },
   { name: 'pdf-417', barcodeType: 'pdf-417', formats: ['pdf417'] },
   { name: 'qr-code', barcodeType: 'qr-code', formats: ['qr_code'] },
   { name: 'upc-a', barcodeType: 'ean-upc', formats: ['upc_a'] },
-  { name: 'upc-e', barcodeType: 'ean-upc', formats: ['upc_e'] },
+  { name: 'upc-e', barcodeType: 'ean-upc', formats: [] },
 ];
 
 export function getEnabledSymbologies(
