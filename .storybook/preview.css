@@ -2,7 +2,6 @@
   display: flex;
   flex-direction: column;
   height: 100vh;
-  background: light-dark(#f2f2f6, #000000);
 }
 
 .component-story-content {
