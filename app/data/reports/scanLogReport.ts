@@ -1,5 +1,3 @@
-import dayjs from 'dayjs';
-
 import type { ScanEvent } from '../scan';
 import type { FinishedSession } from '../session';
 import {
@@ -9,6 +7,7 @@ import {
   toBooleanCell,
   toTextCell,
 } from './csv';
+import { createIsoTimeFormatter } from './isoTime';
 import type { Report } from './report';
 import { CATEGORY_LABELS } from './sections';
 
@@ -28,9 +27,13 @@ function formatResult({ result, ignored }: ScanEvent): string {
   return ignored ? `${label} (ignored)` : label;
 }
 
-function createEventRow(event: ScanEvent, isRecount: boolean): CsvRow {
+function createEventRow(
+  event: ScanEvent,
+  time: string,
+  isRecount: boolean,
+): CsvRow {
   const row = [
-    dayjs(event.scannedAt).format('YYYY-MM-DDTHH:mm:ssZ'),
+    time,
     toTextCell(event.code),
     toTextCell(event.rawCode),
     toTextCell(event.symbology ?? ''),
@@ -54,6 +57,9 @@ export function createScanLogReport(
   const headings: CsvRow = isRecount
     ? [...HEADINGS, CARRIED_HEADING]
     : HEADINGS;
-  const eventRows = events.map(event => createEventRow(event, isRecount));
+  const formatTime = createIsoTimeFormatter();
+  const eventRows = events.map(event =>
+    createEventRow(event, formatTime(event.scannedAt), isRecount),
+  );
   return createCsvFile(session, 'scan log', [headings].concat(eventRows));
 }

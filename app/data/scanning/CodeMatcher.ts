@@ -37,25 +37,24 @@ function getGtinDigits(code: string, symbology: string | null): string | null {
 export class CodeMatcher {
   private readonly mode: Mode;
   private readonly entryIndex: EntryIndex;
+  /** The camera reads one label in many frames, and parsing GS1 data is slow. */
+  private lastMatch: (ScannedValue & { entryCode: string | null }) | null =
+    null;
 
   constructor(mode: Mode, entryIndex: EntryIndex) {
     this.mode = mode;
     this.entryIndex = entryIndex;
   }
 
-  /** Tries an exact match, then the same GTIN, then the GS1 elements. */
-  findEntryCode({ code: value, symbology }: ScannedValue): string | null {
-    const code = cleanScannedValue(value);
-    if (code.length > MAX_CODE_LENGTH) {
-      return null;
+  findEntryCode({ code, symbology }: ScannedValue): string | null {
+    if (
+      this.lastMatch?.code !== code ||
+      this.lastMatch.symbology !== symbology
+    ) {
+      const entryCode = this.matchValue(code, symbology);
+      this.lastMatch = { code, symbology, entryCode };
     }
-    return (
-      this.findExactCode(code) ??
-      // A list that was captured with a keyboard scanner can contain the prefix.
-      this.findExactCode(trimCode(value)) ??
-      this.findGtinCode(getGtinDigits(code, symbology)) ??
-      this.findGs1Code(value)
-    );
+    return this.lastMatch.entryCode;
   }
 
   /** Returns the code under which a `value` that matches no entry is recorded. */
@@ -88,6 +87,21 @@ export class CodeMatcher {
     return prefixVariant === null
       ? null
       : { code: prefixVariant, difference: 'leading_s' };
+  }
+
+  /** Tries an exact match, then the same GTIN, then the GS1 elements. */
+  private matchValue(value: string, symbology: string | null): string | null {
+    const code = cleanScannedValue(value);
+    if (code.length > MAX_CODE_LENGTH) {
+      return null;
+    }
+    return (
+      this.findExactCode(code) ??
+      // A list that was captured with a keyboard scanner can contain the prefix.
+      this.findExactCode(trimCode(value)) ??
+      this.findGtinCode(getGtinDigits(code, symbology)) ??
+      this.findGs1Code(value)
+    );
   }
 
   private findExactCode(code: string | null): string | null {

@@ -14,29 +14,39 @@ export interface Gs1Identifiers {
   gtin: string | null;
 }
 
-const LEADING_KEY_PATTERN = /^(?:00\d{18}|01\d{14})/;
-const KEY_IDENTIFIER_LENGTH = 2;
-
-/** Returns the leading (00) or (01) element if its check digit is valid, otherwise ''. */
-function getLeadingKeyElement(elementString: string): string {
-  const element = LEADING_KEY_PATTERN.exec(elementString)?.[0];
-  return element !== undefined &&
-    hasValidCheckDigit(element.slice(KEY_IDENTIFIER_LENGTH))
-    ? element
-    : '';
+interface Gs1Element {
+  /** The application identifier. */
+  ai: string;
+  raw: string;
 }
 
-/** Maps application identifiers to their data, up to the first malformed segment. */
-function parseSegments(segments: string[]): Map<string, string> {
-  const elements = new Map<string, string>();
-  try {
-    for (const segment of segments) {
-      for (const { ai, raw } of parseBarcode(segment).parsedCodeItems) {
-        elements.set(ai, raw);
-      }
+const LEADING_KEY_PATTERN = /^(?:00\d{18}|01\d{14})/;
+const KEY_AI_LENGTH = 2;
+
+/** Returns the leading (00) or (01) element, if its check digit is valid. */
+function parseLeadingKey(elementString: string): Gs1Element | null {
+  const text = LEADING_KEY_PATTERN.exec(elementString)?.[0];
+  if (text === undefined) {
+    return null;
+  }
+  const raw = text.slice(KEY_AI_LENGTH);
+  return hasValidCheckDigit(raw)
+    ? { ai: text.slice(0, KEY_AI_LENGTH), raw }
+    : null;
+}
+
+/**
+ * Returns the elements before the first malformed segment. `parseBarcode` discards
+ * its whole input when one element is unknown to it, so it receives one segment at a time.
+ */
+function parseElements(elementString: string): Gs1Element[] {
+  const elements: Gs1Element[] = [];
+  for (const segment of elementString.split(GROUP_SEPARATOR)) {
+    try {
+      elements.push(...parseBarcode(segment).parsedCodeItems);
+    } catch {
+      break;
     }
-  } catch {
-    // The segments before a malformed one are still valid.
   }
   return elements;
 }
@@ -44,19 +54,22 @@ function parseSegments(segments: string[]): Map<string, string> {
 /** Returns `null` when the scanned `value` is not a GS1 element string. */
 export function parseGs1Identifiers(value: string): Gs1Identifiers | null {
   const elementString = cleanScannedValue(value);
-  const keyElement = getLeadingKeyElement(elementString);
-  if (keyElement === '' && !hasGs1Marker(value)) {
+  const key = parseLeadingKey(elementString);
+  if (key === null && !hasGs1Marker(value)) {
     return null;
   }
-  // `parseBarcode` discards its whole input when one element is unknown to it,
-  // so it receives one segment at a time.
-  const elements = parseSegments([
-    keyElement,
-    ...elementString.slice(keyElement.length).split(GROUP_SEPARATOR),
-  ]);
+  const elements =
+    key === null
+      ? parseElements(elementString)
+      : [
+          key,
+          ...parseElements(elementString.slice(KEY_AI_LENGTH + key.raw.length)),
+        ];
+  const findData = (ai: string): string | null =>
+    elements.find(element => element.ai === ai)?.raw ?? null;
   return {
-    serialNumber: elements.get('21') ?? null,
-    sscc: elements.get('00') ?? null,
-    gtin: elements.get('01') ?? null,
+    serialNumber: findData('21'),
+    sscc: findData('00'),
+    gtin: findData('01'),
   };
 }
