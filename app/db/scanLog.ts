@@ -1,0 +1,127 @@
+import type { ChecklistEntry, Mode } from '@app/data/checklist';
+import type { LogRecord } from '@app/data/scan';
+import { ScanCounter } from '@app/data/scanning/ScanCounter';
+import type { Session } from '@app/data/session';
+import type { KeyValueStorage } from '@app/modules/storage';
+
+import { MAX_BATCH_KEY_COUNT } from './batches';
+import {
+  type Collection,
+  readRowCount,
+  readRows,
+  serializeChunks,
+  serializeRowCount,
+  writeRows,
+} from './chunks';
+import { DamagedDataError } from './errors';
+import { getLogPrefix } from './keys';
+import { readEntries } from './revisions';
+import { isLogRecord } from './rowGuards';
+
+const RECORDS_PER_CHUNK = 50;
+/** Leaves one key for a partly saved chunk and one for the record count. */
+const MAX_RECORDS_PER_WRITE = (MAX_BATCH_KEY_COUNT - 2) * RECORDS_PER_CHUNK;
+
+function getLogCollection(sessionId: string): Collection<LogRecord> {
+  return {
+    prefix: getLogPrefix(sessionId),
+    rowsPerChunk: RECORDS_PER_CHUNK,
+    isRow: isLogRecord,
+  };
+}
+
+/** Writes the log of a session that has no header yet. */
+export function writeLogRecords(
+  storage: KeyValueStorage,
+  sessionId: string,
+  records: readonly LogRecord[],
+): Promise<void> {
+  return writeRows(storage, getLogCollection(sessionId), records);
+}
+
+export async function readLogRecords(
+  storage: KeyValueStorage,
+  session: Session,
+): Promise<LogRecord[]> {
+  const collection = getLogCollection(session.id);
+  const recordCount =
+    session.status === 'finished'
+      ? session.logRecordCount
+      : await readRowCount(storage, collection.prefix);
+  return readRows(storage, collection, recordCount);
+}
+
+/** Throws `DamagedDataError` when one of `records` cannot be applied. */
+export function replayLog(
+  mode: Mode,
+  entries: readonly ChecklistEntry[],
+  records: readonly LogRecord[],
+): ScanCounter {
+  const counter = new ScanCounter(mode, entries);
+  try {
+    records.forEach(record => counter.applyRecord(record));
+  } catch (error) {
+    throw new DamagedDataError(`The scan log cannot be replayed: ${error}`);
+  }
+  return counter;
+}
+
+export interface SessionData {
+  records: readonly LogRecord[];
+  /** The state after all of `records`. */
+  counter: ScanCounter;
+}
+
+export async function readSessionData(
+  storage: KeyValueStorage,
+  session: Session,
+): Promise<SessionData> {
+  const entries = await readEntries(storage, session);
+  const records = await readLogRecords(storage, session);
+  return { records, counter: replayLog(session.mode, entries, records) };
+}
+
+/** The append-only log of the session in progress. */
+export class ScanLog {
+  private readonly storage: KeyValueStorage;
+  private readonly collection: Collection<LogRecord>;
+  private readonly records: LogRecord[];
+  private savedRecordCount: number;
+
+  constructor(
+    storage: KeyValueStorage,
+    sessionId: string,
+    savedRecords: readonly LogRecord[],
+  ) {
+    this.storage = storage;
+    this.collection = getLogCollection(sessionId);
+    this.records = savedRecords.slice();
+    this.savedRecordCount = savedRecords.length;
+  }
+
+  /** Includes the unsaved records. */
+  getRecords(): readonly LogRecord[] {
+    return this.records;
+  }
+
+  appendRecord(record: LogRecord): void {
+    this.records.push(record);
+  }
+
+  /**
+   * Writes the chunks with unsaved records and the record count in one
+   * transaction. The count is what reveals a missing last chunk.
+   * Calls must not overlap.
+   */
+  async saveRecords(): Promise<void> {
+    const targetCount = this.records.length;
+    while (this.savedRecordCount < targetCount) {
+      const start = this.savedRecordCount;
+      const end = Math.min(targetCount, start + MAX_RECORDS_PER_WRITE);
+      const pairs = serializeChunks(this.collection, this.records, start, end);
+      pairs.push(serializeRowCount(this.collection.prefix, end));
+      await this.storage.setMany(Object.fromEntries(pairs));
+      this.savedRecordCount = end;
+    }
+  }
+}
