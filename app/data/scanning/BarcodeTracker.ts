@@ -1,3 +1,4 @@
+import type { Barcode } from '../scan';
 import {
   APPEARANCE_TIMEOUT_MS,
   MAX_TRACKED_BARCODE_COUNT,
@@ -19,8 +20,8 @@ export interface Track {
   recordedAtMs: number;
   /** Set from a recorded scan until the code has been out of view long enough. */
   isHeld: boolean;
-  /** Set when another unlisted code raised the alarm during the current appearance. */
-  isSuppressed: boolean;
+  /** The other unlisted barcode that raised the alarm during the current appearance. */
+  suppressedBy: Barcode | null;
 }
 
 function createTrack(isListed: boolean, nowMs: number): Track {
@@ -32,7 +33,7 @@ function createTrack(isListed: boolean, nowMs: number): Track {
     distance: null,
     recordedAtMs: -Infinity,
     isHeld: false,
-    isSuppressed: false,
+    suppressedBy: null,
   };
 }
 
@@ -45,7 +46,7 @@ function updateTrack(track: Track, nowMs: number, cooldownMs: number): void {
   if (gapMs >= APPEARANCE_TIMEOUT_MS) {
     track.appearedAtMs = nowMs;
     track.readDurationMs = 0;
-    track.isSuppressed = false;
+    track.suppressedBy = null;
   } else {
     // The cap keeps two isolated misreads from confirming each other.
     track.readDurationMs += Math.min(gapMs, READ_VALIDITY_MS);

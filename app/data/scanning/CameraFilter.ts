@@ -60,10 +60,10 @@ export class CameraFilter {
         this.listedCandidateAtMs = nowMs;
       }
       if (this.canRecord(track, timestampMs, nowMs)) {
-        this.markRecorded(track, timestampMs);
+        this.markRecorded(candidate, timestampMs);
         return { scan: barcode, isHeld: false };
       }
-      if (track.isHeld || track.isSuppressed) {
+      if (this.isAlreadyCounted(track)) {
         this.heldCandidateAtMs = nowMs;
       }
     }
@@ -139,8 +139,7 @@ export class CameraFilter {
       );
     }
     if (
-      track.isHeld ||
-      track.isSuppressed ||
+      this.isAlreadyCounted(track) ||
       timestampMs - track.recordedAtMs < this.options.getCooldownMs()
     ) {
       return false;
@@ -148,6 +147,13 @@ export class CameraFilter {
     return (
       track.isListed ||
       (this.isConfirmed(track, nowMs) && !this.isOutranked(track, nowMs))
+    );
+  }
+
+  /** An alarm stops covering the label's other barcodes once its own code is ignored. */
+  private isAlreadyCounted({ isHeld, suppressedBy }: Track): boolean {
+    return (
+      isHeld || (suppressedBy !== null && !this.options.isIgnored(suppressedBy))
     );
   }
 
@@ -166,14 +172,19 @@ export class CameraFilter {
       .some(otherTrack => outranksTrack(otherTrack, track));
   }
 
-  private markRecorded(track: Track, timestampMs: number): void {
+  private markRecorded(
+    { barcode, track }: Candidate,
+    timestampMs: number,
+  ): void {
     track.recordedAtMs = timestampMs;
     track.isHeld = true;
     this.requestDeadlineMs = -Infinity;
     this.heldCandidateAtMs = -Infinity;
     if (!track.isListed) {
       for (const other of this.tracker.getTracksReadSince(track.appearedAtMs)) {
-        other.isSuppressed = !other.isListed && other !== track;
+        if (!other.isListed && other !== track) {
+          other.suppressedBy = barcode;
+        }
       }
     }
   }
