@@ -5,8 +5,6 @@ import { createReportFileName, type Report } from './report';
 
 export type CsvRow = (string | number)[];
 
-export const CARRIED_HEADING = 'Carried over';
-
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_END = '\r\n';
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
@@ -23,6 +21,21 @@ export function toTextCell(text = ''): string {
 
 export function toBooleanCell(value = false): string {
   return value ? 'Yes' : 'No';
+}
+
+/** Returns the heading row and one row per item. A recount gains a "Carried over" column. */
+export function createTableRows<Item extends { carried?: true }>(
+  session: FinishedSession,
+  headings: CsvRow,
+  items: readonly Item[],
+  createRow: (item: Item) => CsvRow,
+): CsvRow[] {
+  if (session.recountOf === null) {
+    return [headings].concat(items.map(createRow));
+  }
+  return [headings.concat('Carried over')].concat(
+    items.map(item => createRow(item).concat(toBooleanCell(item.carried))),
+  );
 }
 
 /** Writes `rows` as RFC 4180 text. Excel needs the byte order mark to read it as UTF-8. */

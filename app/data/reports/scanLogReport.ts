@@ -1,8 +1,8 @@
 import type { ScanEvent } from '../scan';
 import type { FinishedSession } from '../session';
 import {
-  CARRIED_HEADING,
   createCsvFile,
+  createTableRows,
   type CsvRow,
   toBooleanCell,
   toTextCell,
@@ -27,12 +27,8 @@ function formatResult({ result, ignored }: ScanEvent): string {
   return ignored ? `${label} (ignored)` : label;
 }
 
-function createEventRow(
-  event: ScanEvent,
-  time: string,
-  isRecount: boolean,
-): CsvRow {
-  const row = [
+function createEventRow(event: ScanEvent, time: string): CsvRow {
+  return [
     time,
     toTextCell(event.code),
     toTextCell(event.rawCode),
@@ -42,10 +38,6 @@ function createEventRow(
     formatResult(event),
     toBooleanCell(event.undone),
   ];
-  if (isRecount) {
-    row.push(toBooleanCell(event.carried));
-  }
-  return row;
 }
 
 /** Writes one row per scan, undone ones included, in the order of `events`. */
@@ -53,13 +45,9 @@ export function createScanLogReport(
   session: FinishedSession,
   events: readonly ScanEvent[],
 ): Report {
-  const isRecount = session.recountOf !== null;
-  const headings: CsvRow = isRecount
-    ? [...HEADINGS, CARRIED_HEADING]
-    : HEADINGS;
   const formatTime = createIsoTimeFormatter();
-  const eventRows = events.map(event =>
-    createEventRow(event, formatTime(event.scannedAt), isRecount),
+  const rows = createTableRows(session, HEADINGS, events, event =>
+    createEventRow(event, formatTime(event.scannedAt)),
   );
-  return createCsvFile(session, 'scan log', [headings].concat(eventRows));
+  return createCsvFile(session, 'scan log', rows);
 }
