@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { usePalette } from '@app/hooks/usePalette';
 import { type ColorName, FONTS, MAX_FONT_SCALE } from '@app/theme';

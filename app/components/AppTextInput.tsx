@@ -1,5 +1,5 @@
-import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import type { ReactElement, Ref } from 'react';
 
 import { usePalette } from '@app/hooks/usePalette';
 import { FONTS, MAX_FONT_SCALE, METRICS } from '@app/theme';

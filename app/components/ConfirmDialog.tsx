@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { ActionButton, type ButtonVariant } from './ActionButton';
 import { AppText } from './AppText';
@@ -16,6 +16,8 @@ export interface DialogContent {
   title: string;
   message: string;
   buttons: DialogButton[];
+  /** Called when the dialog closes without a button. */
+  onDismiss?(): void;
 }
 
 interface ConfirmDialogProps extends DialogContent {

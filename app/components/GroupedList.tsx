@@ -12,6 +12,8 @@ export interface GroupedListSection<Row> {
   title?: string;
   titleAction?: ReactNode;
   rows: readonly Row[];
+  /** Replaces the title, and is shown even without rows. */
+  content?: ReactElement;
 }
 
 interface GroupedListProps<Row> {
@@ -21,7 +23,7 @@ interface GroupedListProps<Row> {
   footer?: ReactElement;
   emptyState?: ReactElement;
   getRowKey(row: Row): string;
-  renderRow(row: Row, index: number): ReactElement;
+  renderRow(row: Row, index: number, sectionKey: string): ReactElement;
   onEndReached?(): void;
 }
 
@@ -34,7 +36,7 @@ function flattenSections<Row>(
 ): ListItem<Row>[] {
   const items: ListItem<Row>[] = [];
   for (const section of sections) {
-    if (section.rows.length > 0) {
+    if (section.content || section.rows.length > 0) {
       items.push({ type: 'title', section });
       section.rows.forEach((row, index) =>
         items.push({ type: 'row', section, row, index }),
@@ -57,16 +59,19 @@ export function GroupedList<Row>({
   const items = useMemo(() => flattenSections(sections), [sections]);
 
   function renderItem({ item }: { item: ListItem<Row> }): ReactElement {
-    const { title, titleAction, rows } = item.section;
+    const { key, title, titleAction, rows, content } = item.section;
     if (item.type === 'row') {
       return (
         <GroupedCell
           isFirst={item.index === 0}
           isLast={item.index === rows.length - 1}
         >
-          {renderRow(item.row, item.index)}
+          {renderRow(item.row, item.index, key)}
         </GroupedCell>
       );
+    }
+    if (content) {
+      return content;
     }
     return title === undefined ? (
       <View style={styles.sectionGap} />

@@ -1,10 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
 import {
   type AccessibilityProps,
   Pressable,
   StyleSheet,
   View,
 } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
 import { usePalette } from '@app/hooks/usePalette';
 import { type ColorName, METRICS } from '@app/theme';

@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { Modal, Portal } from 'react-native-paper';
 
 import { usePalette } from '@app/hooks/usePalette';

@@ -1,4 +1,3 @@
-import type { ReactElement } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -6,6 +5,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import type { ReactElement } from 'react';
 
 interface PressableViewProps extends PressableProps {
   style?: StyleProp<ViewStyle>;

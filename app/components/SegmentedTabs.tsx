@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { usePalette } from '@app/hooks/usePalette';
 import { METRICS } from '@app/theme';

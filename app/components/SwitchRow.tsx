@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
 import { usePalette } from '@app/hooks/usePalette';
 import { FILL_COLORS, METRICS } from '@app/theme';

@@ -1,9 +1,13 @@
 import dayjs from 'dayjs';
 
+export function isToday(timestampMs: number): boolean {
+  return dayjs(timestampMs).isSame(dayjs(), 'day');
+}
+
 function formatRelativeDay(timestampMs: number, template: string): string {
   const date = dayjs(timestampMs);
   const today = dayjs();
-  if (date.isSame(today, 'day')) {
+  if (isToday(timestampMs)) {
     return 'Today';
   }
   if (date.isSame(today.subtract(1, 'day'), 'day')) {

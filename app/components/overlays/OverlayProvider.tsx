@@ -72,7 +72,11 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
 
   function closeDialog(button: DialogButton | null): void {
     setDialog(null);
-    button?.onPress?.();
+    if (button) {
+      button.onPress?.();
+    } else {
+      dialog?.onDismiss?.();
+    }
   }
 
   const isScreenBlocked = dialog !== null || progress !== null;

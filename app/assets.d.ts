@@ -1,0 +1,4 @@
+declare module '*/icon.png' {
+  const source: number;
+  export default source;
+}

@@ -1,0 +1,90 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { useAppDispatch } from '@app/redux/hooks';
+
+import { type CodeMatch, searchScannedCode } from '../thunks';
+
+/** The pause in typing after which the scan logs are read. */
+const SEARCH_DELAY_MS = 350;
+
+export interface CodeSearch {
+  status: 'searching' | 'done' | 'cancelled' | 'failed';
+  fraction: number;
+  matches: CodeMatch[];
+  damagedSessionCount: number;
+  isTruncated: boolean;
+}
+
+const STARTED_SEARCH: CodeSearch = {
+  status: 'searching',
+  fraction: 0,
+  matches: [],
+  damagedSessionCount: 0,
+  isTruncated: false,
+};
+
+interface CodeSearchControls {
+  /** `null` while `query` is empty. */
+  search: CodeSearch | null;
+  cancelSearch(): void;
+  restartSearch(): void;
+}
+
+/** Searches the scan logs for `query`, and starts again whenever it changes. */
+export function useCodeSearch(query: string): CodeSearchControls {
+  const dispatch = useAppDispatch();
+  const [search, setSearch] = useState(STARTED_SEARCH);
+  const [restartCount, setRestartCount] = useState(0);
+  const abortController = useRef<AbortController>(null);
+
+  useEffect(() => {
+    setSearch(STARTED_SEARCH);
+    if (query === '') {
+      return undefined;
+    }
+    const controller = new AbortController();
+    abortController.current = controller;
+    const matches: CodeMatch[] = [];
+
+    function updateSearch(changes: Partial<CodeSearch>): void {
+      if (!controller.signal.aborted) {
+        setSearch(current => ({
+          ...current,
+          ...changes,
+          matches: [...matches],
+        }));
+      }
+    }
+
+    async function runSearch(): Promise<void> {
+      try {
+        const summary = await dispatch(
+          searchScannedCode({
+            query,
+            signal: controller.signal,
+            onMatch: match => matches.push(match),
+            onProgress: fraction => updateSearch({ fraction }),
+          }),
+        );
+        updateSearch({ ...summary, status: 'done' });
+      } catch {
+        updateSearch({ status: 'failed' });
+      }
+    }
+
+    const timer = setTimeout(runSearch, SEARCH_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      controller.abort();
+    };
+  }, [dispatch, query, restartCount]);
+
+  return {
+    search: query === '' ? null : search,
+    cancelSearch() {
+      abortController.current?.abort();
+      setSearch(current => ({ ...current, status: 'cancelled' }));
+    },
+    restartSearch: () => setRestartCount(count => count + 1),
+  };
+}

@@ -1,0 +1,99 @@
+import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+
+import { AppText } from '@app/components/AppText';
+import { ControlText } from '@app/components/ControlText';
+import { Icon } from '@app/components/Icon';
+import { PressableView } from '@app/components/PressableView';
+import { ProgressBar } from '@app/components/ProgressBar';
+import { formatCount, formatNumber } from '@app/data/formatting';
+import { getCompletedFraction } from '@app/data/scanTotals';
+import type { Session } from '@app/data/session';
+import { usePalette } from '@app/hooks/usePalette';
+import { useAppSelector } from '@app/redux/hooks';
+import { FILL_COLORS, METRICS } from '@app/theme';
+
+interface ResumeBannerProps {
+  session: Session;
+  onPress(): void;
+}
+
+export function ResumeBanner({
+  session,
+  onPress,
+}: ResumeBannerProps): ReactElement {
+  const palette = usePalette();
+  const totals = useAppSelector(state => state.scanner.totals);
+  const isReady = useAppSelector(state => state.scanner.status === 'ready');
+  const scannedText = formatNumber(totals.scannedUnitCount);
+  const progressText =
+    session.mode === 'serial'
+      ? `${scannedText} of ${formatNumber(session.entryCount)} matched`
+      : `${scannedText} of ${formatCount(session.unitCount, 'unit')} scanned`;
+  const statusText = isReady ? progressText : 'Could not be opened';
+
+  return (
+    <PressableView
+      accessibilityLabel={`Resume ${session.checklistSnapshotName}, ${statusText}`}
+      style={styles.banner}
+      onPress={onPress}
+    >
+      <View style={styles.row}>
+        <View style={styles.texts}>
+          <AppText variant="badge" color="onFill">
+            IN PROGRESS
+          </AppText>
+          <AppText variant="title" color="onFill">
+            {session.checklistSnapshotName}
+          </AppText>
+          <AppText variant="callout" color="onFill">
+            {statusText}
+          </AppText>
+        </View>
+        <View
+          style={[styles.resumeLabel, { backgroundColor: palette.surface }]}
+        >
+          <Icon name="play" color="primary" />
+          <ControlText variant="headline" color="primary">
+            Resume
+          </ControlText>
+        </View>
+      </View>
+      {isReady && (
+        <ProgressBar
+          label="Check progress"
+          fraction={getCompletedFraction(totals)}
+          color="onFill"
+        />
+      )}
+    </PressableView>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    backgroundColor: FILL_COLORS.primary,
+    borderRadius: METRICS.radius,
+    gap: 12,
+    marginTop: METRICS.gap,
+    padding: METRICS.margin,
+  },
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 12,
+  },
+  texts: { flexGrow: 100, flexShrink: 1, maxWidth: '100%' },
+  resumeLabel: {
+    alignItems: 'center',
+    borderRadius: 14,
+    flexDirection: 'row',
+    flexGrow: 1,
+    gap: 4,
+    justifyContent: 'center',
+    minHeight: METRICS.touchTarget,
+    paddingLeft: 12,
+    paddingRight: 16,
+  },
+});

@@ -1,0 +1,184 @@
+import {
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '@app/components/ActionButton';
+import { ButtonRow } from '@app/components/ButtonRow';
+import { EmptyState } from '@app/components/EmptyState';
+import { GroupedList } from '@app/components/GroupedList';
+import { IconButton } from '@app/components/IconButton';
+import { PendingState } from '@app/components/PendingState';
+import { ScreenLayout } from '@app/components/ScreenLayout';
+import { SearchField } from '@app/components/SearchField';
+import { CATEGORIES_BY_MODE } from '@app/data/scanning/results';
+import type { FinishedSession, ResultCategory } from '@app/data/session';
+import { selectSessionById } from '@app/features/history/slice';
+import { useLoadedValue } from '@app/hooks/useLoadedValue';
+import { type ScreenProps, useAppNavigation } from '@app/navigation/routes';
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
+import { METRICS } from '@app/theme';
+
+import { CATEGORY_APPEARANCES } from '../components/categoryAppearances';
+import {
+  getMaxNumberLength,
+  QuantityHeadingRow,
+  QuantityResultRow,
+  SerialResultRow,
+} from '../components/ResultRows';
+import { ResultsDetails } from '../components/ResultsDetails';
+import {
+  createSearchSections,
+  createTabSections,
+  type ResultRow,
+} from '../components/resultSections';
+import { ResultsSummary } from '../components/ResultsSummary';
+import { useResultsActions } from '../hooks/useResultsActions';
+import { loadResultLines } from '../thunks';
+
+/** The tabs list discrepancies first, so the first one with lines is the one to open. */
+function getInitialCategory({
+  mode,
+  categoryCounts,
+}: FinishedSession): ResultCategory {
+  return (
+    CATEGORIES_BY_MODE[mode].find(category => categoryCounts[category] > 0) ??
+    'not_on_list'
+  );
+}
+
+function SessionResults({
+  session,
+}: {
+  session: FinishedSession;
+}): ReactElement {
+  const { id: sessionId, mode } = session;
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { showShareMenu, showMoreMenu } = useResultsActions(session);
+  const [category, setCategory] = useState(() => getInitialCategory(session));
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query.trim());
+  const isSearching = deferredQuery !== '';
+
+  const loadedLines = useLoadedValue(
+    useCallback(
+      () => dispatch(loadResultLines(sessionId)),
+      [dispatch, sessionId],
+    ),
+  );
+  const lines = loadedLines.value;
+  const maxNumberLength = useMemo(
+    () => getMaxNumberLength(lines ?? []),
+    [lines],
+  );
+  const sections = useMemo(
+    () =>
+      isSearching
+        ? createSearchSections(lines ?? [], mode, deferredQuery)
+        : createTabSections(lines ?? [], mode, category),
+    [lines, mode, category, deferredQuery, isSearching],
+  );
+
+  function renderRow(row: ResultRow): ReactElement {
+    if (row === 'headings') {
+      return <QuantityHeadingRow maxNumberLength={maxNumberLength} />;
+    }
+    return mode === 'serial' ? (
+      <SerialResultRow line={row} />
+    ) : (
+      <QuantityResultRow line={row} maxNumberLength={maxNumberLength} />
+    );
+  }
+
+  return (
+    <ScreenLayout
+      title={session.checklistSnapshotName}
+      headerRight={
+        <IconButton
+          icon="dots-horizontal-circle-outline"
+          label="More actions"
+          onPress={showMoreMenu}
+        />
+      }
+      footer={
+        <ButtonRow>
+          <ActionButton
+            label="Back to home"
+            variant="neutral"
+            onPress={() => navigation.popToTop()}
+          />
+          <ActionButton
+            label="Share report"
+            icon="export-variant"
+            onPress={showShareMenu}
+          />
+        </ButtonRow>
+      }
+    >
+      <GroupedList
+        sections={sections}
+        getRowKey={row => (row === 'headings' ? row : `line:${row.code}`)}
+        renderRow={renderRow}
+        header={
+          <View style={styles.header}>
+            {/* Hidden during a search, so that the matches fit above the keyboard. */}
+            {!isSearching && (
+              <ResultsSummary
+                session={session}
+                selectedCategory={category}
+                onSelectCategory={setCategory}
+              />
+            )}
+            <SearchField
+              placeholder="Search codes"
+              value={query}
+              onChangeText={setQuery}
+            />
+            {!lines && (
+              <PendingState
+                loaded={loadedLines}
+                loadingLabel="Loading the lines…"
+              />
+            )}
+            {lines &&
+              !isSearching &&
+              session.categoryCounts[category] === 0 && (
+                <EmptyState title={CATEGORY_APPEARANCES[category].emptyText} />
+              )}
+          </View>
+        }
+        emptyState={
+          lines && isSearching ? (
+            <EmptyState
+              icon="magnify"
+              title="No codes match"
+              message="Try part of a code or a description."
+            />
+          ) : undefined
+        }
+        footer={isSearching ? undefined : <ResultsDetails session={session} />}
+      />
+    </ScreenLayout>
+  );
+}
+
+export function ResultsScreen({
+  route,
+}: ScreenProps<'Results'>): ReactElement | null {
+  const session = useAppSelector(state =>
+    selectSessionById(state, route.params.sessionId),
+  );
+  // The session is absent between its deletion and the screen's removal.
+  return session?.status === 'finished' ? (
+    <SessionResults session={session} />
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  header: { gap: METRICS.gap, paddingTop: 4 },
+});

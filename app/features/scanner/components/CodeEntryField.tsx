@@ -1,0 +1,77 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  AppTextInput,
+  type AppTextInputProps,
+  VERBATIM_INPUT_PROPS,
+} from '@app/components/AppTextInput';
+import { Icon } from '@app/components/Icon';
+import { IconButton } from '@app/components/IconButton';
+import { usePalette } from '@app/hooks/usePalette';
+import { MAX_CONTROL_FONT_SCALE, METRICS } from '@app/theme';
+
+interface CodeEntryFieldProps extends Pick<
+  AppTextInputProps,
+  'onBlur' | 'onFocus'
+> {
+  /** Set to false to keep the keyboard open for the next code. */
+  shouldBlurOnSubmit?: boolean;
+  onSubmit(value: string): void;
+}
+
+/** The manual entry field, for a label that cannot be read. */
+export function CodeEntryField({
+  shouldBlurOnSubmit = false,
+  onSubmit,
+  ...focusProps
+}: CodeEntryFieldProps): ReactElement {
+  const palette = usePalette();
+  const [text, setText] = useState('');
+
+  function submitText(): void {
+    setText('');
+    onSubmit(text);
+  }
+
+  return (
+    <View style={[styles.field, { backgroundColor: palette.surface }]}>
+      <Icon name="keyboard-outline" color="secondaryText" />
+      <AppTextInput
+        isCode={text !== ''}
+        accessibilityLabel="Type a code"
+        placeholder="Type a code"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        returnKeyType="done"
+        submitBehavior={shouldBlurOnSubmit ? 'blurAndSubmit' : 'submit'}
+        style={styles.input}
+        value={text}
+        {...VERBATIM_INPUT_PROPS}
+        {...focusProps}
+        onChangeText={setText}
+        onSubmitEditing={submitText}
+      />
+      {text !== '' && (
+        <IconButton
+          icon="arrow-up-circle"
+          label="Add code"
+          size={30}
+          onPress={submitText}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    alignItems: 'center',
+    borderRadius: METRICS.radius,
+    flex: 1,
+    flexDirection: 'row',
+    gap: METRICS.gap,
+    minHeight: METRICS.touchTarget,
+    paddingLeft: 12,
+  },
+  input: { flex: 1 },
+});

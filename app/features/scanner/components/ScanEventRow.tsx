@@ -1,0 +1,111 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@app/components/AppText';
+import { ControlText } from '@app/components/ControlText';
+import { Icon } from '@app/components/Icon';
+import { PressableView } from '@app/components/PressableView';
+import { BADGE_APPEARANCES, StatusBadge } from '@app/components/StatusBadge';
+import type { Mode } from '@app/data/checklist';
+import { formatTimeWithSeconds } from '@app/data/dates';
+import { formatNumber, joinDetails } from '@app/data/formatting';
+import type { ScanRow } from '@app/data/scanning/rows';
+import { usePalette } from '@app/hooks/usePalette';
+import { METRICS } from '@app/theme';
+
+import { formatProgress } from './scanMessages';
+
+interface ScanEventRowProps {
+  row: ScanRow;
+  mode: Mode;
+  hasQuantityButton: boolean;
+  onPress(row: ScanRow): void;
+  onEditQuantity(row: ScanRow): void;
+}
+
+function formatRowDetails(row: ScanRow, mode: Mode): string {
+  const isCountedUnit = mode === 'quantity' && row.result !== 'not_on_list';
+  return joinDetails(
+    isCountedUnit
+      ? formatProgress(row.countAfterScan, row.expectedQty)
+      : formatTimeWithSeconds(row.scannedAt),
+    row.carried ? 'earlier check' : row.source === 'manual' && 'typed',
+    row.description,
+  );
+}
+
+function ScanEventRowView({
+  row,
+  mode,
+  hasQuantityButton,
+  onPress,
+  onEditQuantity,
+}: ScanEventRowProps): ReactElement {
+  const palette = usePalette();
+  const status = row.ignored ? 'ignored' : row.result;
+  const details = formatRowDetails(row, mode);
+  return (
+    <View style={styles.row}>
+      <PressableView
+        accessibilityLabel={`${row.code}, ${BADGE_APPEARANCES[status].label}, ${details}`}
+        accessibilityHint="Shows the actions for this scan"
+        style={styles.scan}
+        onPress={() => onPress(row)}
+      >
+        <View style={styles.texts}>
+          <AppText variant="code">{row.code}</AppText>
+          <AppText variant="detail" color="secondaryText" numberOfLines={2}>
+            {details}
+          </AppText>
+        </View>
+        <StatusBadge status={status} />
+      </PressableView>
+      {hasQuantityButton && (
+        <PressableView
+          accessibilityLabel={`Change quantity, now ${formatNumber(row.quantity)}`}
+          style={[
+            styles.quantityButton,
+            { backgroundColor: palette.primaryContainer },
+          ]}
+          onPress={() => onEditQuantity(row)}
+        >
+          <ControlText variant="label" color="primary">
+            × {formatNumber(row.quantity)}
+          </ControlText>
+          <Icon name="pencil" size={15} color="primary" />
+        </PressableView>
+      )}
+    </View>
+  );
+}
+
+/** Memoized, so that a scan renders only the rows that it changes. */
+export const ScanEventRow = memo(ScanEventRowView);
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: METRICS.gap,
+    paddingLeft: METRICS.margin,
+    paddingRight: 12,
+  },
+  scan: {
+    alignItems: 'center',
+    columnGap: METRICS.gap,
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingVertical: 9,
+    rowGap: 4,
+  },
+  texts: { flexBasis: 112, flexGrow: 1 },
+  quantityButton: {
+    alignItems: 'center',
+    borderRadius: 10,
+    flexDirection: 'row',
+    gap: 4,
+    minHeight: METRICS.touchTarget,
+    paddingHorizontal: 10,
+  },
+});
