@@ -80,6 +80,7 @@ small {
 }
 
 .phone {
+  position: relative;
   width: var(--phone-width);
   height: var(--phone-height);
   padding: 10px;
@@ -88,7 +89,17 @@ small {
   transform-origin: top left;
 }
 
+/* Shows through the iframe until the app paints. */
+.phone::before {
+  content: 'Starting the app…' / '';
+  position: absolute;
+  inset: 50% 0 auto;
+  color: #a1a1a8;
+  text-align: center;
+}
+
 .phone iframe {
+  position: relative;
   width: 100%;
   height: 100%;
   border: 0;
