@@ -1,25 +1,30 @@
-const FIRST_VISIBLE_ASCII = 0x21;
-const LAST_VISIBLE_ASCII = 0x7e;
-/** Whitespace (no-break spaces included), zero-width characters and direction marks. */
-const INVISIBLE_CHARACTER = /[\s\u200B-\u200F\u202A-\u202E\u2060]/;
+/** Zero-width characters and direction marks, which `String.prototype.trim` keeps. */
+const ZERO_WIDTH_CHARACTERS =
+  '\u200B\u200C\u200D\u200E\u200F\u202A\u202B\u202C\u202D\u202E\u2060';
 
-function isInvisibleAt(text: string, index: number): boolean {
-  const charCode = text.charCodeAt(index);
-  return (
-    (charCode < FIRST_VISIBLE_ASCII || charCode > LAST_VISIBLE_ASCII) &&
-    INVISIBLE_CHARACTER.test(text.charAt(index))
-  );
+function isInvisible(character: string): boolean {
+  return character.trim() === '' || ZERO_WIDTH_CHARACTERS.includes(character);
 }
 
 /** Removes whitespace, no-break spaces and zero-width characters from both ends of `text`. */
 export function trimCode(text: string): string {
+  if (text === '') {
+    return text;
+  }
+  const first = text[0] ?? '';
+  const last = text[text.length - 1] ?? '';
+  // Most text starts and ends with visible ASCII, and a comparison costs less than a call on Hermes.
+  if (first > ' ' && first <= '~' && last > ' ' && last <= '~') {
+    return text;
+  }
+  const trimmedText = text.trim();
   let start = 0;
-  let end = text.length;
-  while (start < end && isInvisibleAt(text, start)) {
+  let end = trimmedText.length;
+  while (start < end && isInvisible(trimmedText.charAt(start))) {
     start += 1;
   }
-  while (end > start && isInvisibleAt(text, end - 1)) {
+  while (end > start && isInvisible(trimmedText.charAt(end - 1))) {
     end -= 1;
   }
-  return text.slice(start, end);
+  return trimmedText.slice(start, end);
 }

@@ -90,7 +90,7 @@ function incrementRow(
       ? trimCode(firstLine)
       : lines.slice(index, lastIndex + 1).join('\n');
   const separator =
-    table?.separator ?? fixedSeparator ?? findPlainSeparator(row) ?? ',';
+    table?.separator ?? fixedSeparator ?? findPlainSeparator(row);
   const column = table?.columns.quantity ?? 1;
   const quantity = parseQuantity(
     readCellValues(row, separator)[column] ?? '',

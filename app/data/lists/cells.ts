@@ -1,5 +1,7 @@
 import { trimCode } from '../codeText';
 
+/** Bounds the work on header and sample rows. */
+export const MAX_COLUMN_COUNT = 500;
 const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
 
 /** Cuts `text` to `maxLength` UTF-16 code units without splitting a surrogate pair. */
@@ -31,6 +33,15 @@ export function skipQuotedSection(text: string, start: number): number {
   return closeIndex === -1 ? start : closeIndex + 1;
 }
 
+/** Returns the index of the `separator` that ends the cell at `start`, or -1 for the last cell. */
+export function findCellEnd(
+  text: string,
+  start: number,
+  separator: string,
+): number {
+  return text.indexOf(separator, skipQuotedSection(text, start));
+}
+
 /** Splits `text` at each `separator` outside quotes. The cells keep their quotes and padding. */
 export function splitRawCells(text: string, separator: string): string[] {
   if (!text.includes('"')) {
@@ -39,7 +50,7 @@ export function splitRawCells(text: string, separator: string): string[] {
   const cells: string[] = [];
   let start = 0;
   while (start <= text.length) {
-    const index = text.indexOf(separator, skipQuotedSection(text, start));
+    const index = findCellEnd(text, start, separator);
     const end = index === -1 ? text.length : index;
     cells.push(text.slice(start, end));
     start = end + 1;
@@ -80,7 +91,9 @@ export function readCellValues(
   separator: string | null,
 ): string[] {
   const rawCells = separator === null ? [text] : splitRawCells(text, separator);
-  return rawCells.map(rawCell =>
-    unwrapTextFormula(unquoteCell(rawCell) ?? trimCode(rawCell)),
-  );
+  return rawCells
+    .slice(0, MAX_COLUMN_COUNT)
+    .map(rawCell =>
+      unwrapTextFormula(unquoteCell(rawCell) ?? trimCode(rawCell)),
+    );
 }

@@ -1,6 +1,6 @@
 import type { Mode } from '../checklist';
 import { toGtin14 } from '../gtin';
-import { SPREADSHEET_ERROR } from './lines';
+import { isSpreadsheetError } from './lines';
 import { REJECTION_REASONS } from './reasons';
 
 export const REPLACEMENT_CHARACTER = '\uFFFD';
@@ -9,12 +9,16 @@ const SCIENTIFIC_NOTATION = /^\d+(?:[.,]\d+[eE][+-]?|[eE]\+)\d+$/;
 
 /** Returns the reason for rejecting a `code` that a spreadsheet has damaged, or `null`. */
 export function getDamageReason(code: string): string | null {
-  if (code[0] === '#') {
-    return SPREADSHEET_ERROR.test(code)
-      ? REJECTION_REASONS.codeSpreadsheetError
-      : null;
+  const first = code[0] ?? '';
+  if (first > '9') {
+    return null;
   }
-  return SCIENTIFIC_NOTATION.test(code)
+  if (first === '#' && isSpreadsheetError(code)) {
+    return REJECTION_REASONS.codeSpreadsheetError;
+  }
+  // The regular expression is too slow on Hermes to run on every numeric code.
+  return (code.includes('E') || code.includes('e')) &&
+    SCIENTIFIC_NOTATION.test(code)
     ? REJECTION_REASONS.codeScientific
     : null;
 }

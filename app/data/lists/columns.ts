@@ -3,7 +3,6 @@ import { getCodeRank, getDescriptionRank, isQuantityHeading } from './headings';
 import type { ColumnSelection } from './parseOptions';
 import type { AvailableColumn } from './parseResult';
 
-const MAX_LISTED_COLUMN_COUNT = 500;
 /** Added to a heading's rank, so that every column with real codes comes first. */
 const LINE_NUMBER_PENALTY = 10;
 const EMPTY_COLUMN_PENALTY = 20;
@@ -89,13 +88,10 @@ export function listColumns(
     headings.length,
     ...sampleRows.map(cells => cells.length),
   );
-  const columns = Array.from(
-    { length: Math.min(cellCount, MAX_LISTED_COLUMN_COUNT) },
-    (_, column) => ({
-      heading: headings[column] || null,
-      sample: getSample(sampleRows, column),
-    }),
-  );
+  const columns = Array.from({ length: cellCount }, (_, column) => ({
+    heading: headings[column] || null,
+    sample: getSample(sampleRows, column),
+  }));
   const filledCount =
     columns
       .map(({ heading, sample }) => heading !== null || sample !== '')

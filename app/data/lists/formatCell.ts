@@ -4,8 +4,9 @@ import { isNumberContinuation } from './quantity';
 
 /** The first characters with which a spreadsheet evaluates a cell, even a quoted one. */
 const FORMULA_START = /^[=+\-@]/;
-/** A separator or a quote, or a first character that marks a comment or a document format. */
-const NEEDS_QUOTES = /[,;\t|"]|^[#%<{\u001A]/;
+const SEPARATOR_OR_QUOTE = /[,;\t|"]/;
+/** A first character that can mark a comment, a document format or the end of a file. */
+const SYMBOL_START = /^[^\w\u00C0-\uFFFF]/;
 const SEPARATOR_HINT_START = /^sep=/i;
 
 function quoteText(text: string): string {
@@ -15,7 +16,7 @@ function quoteText(text: string): string {
 /** Writes `text` as `="text"`, which both the parser and a spreadsheet take literally. */
 function formatTextFormula(text: string): string {
   const formula = `=${quoteText(text)}`;
-  return NEEDS_QUOTES.test(text) ? quoteText(formula) : formula;
+  return SEPARATOR_OR_QUOTE.test(text) ? quoteText(formula) : formula;
 }
 
 /** Writes `code` so that it is never read as a comment, heading, total, formula or damaged code. */
@@ -29,7 +30,9 @@ export function formatCodeCell(code: string): string {
   ) {
     return formatTextFormula(code);
   }
-  return NEEDS_QUOTES.test(code) ? quoteText(code) : code;
+  return SEPARATOR_OR_QUOTE.test(code) || SYMBOL_START.test(code)
+    ? quoteText(code)
+    : code;
 }
 
 /** Writes `description` so that it is never read as a formula or as part of the quantity. */
@@ -37,7 +40,8 @@ export function formatDescriptionCell(description: string): string {
   if (FORMULA_START.test(description)) {
     return formatTextFormula(description);
   }
-  return NEEDS_QUOTES.test(description) || isNumberContinuation(description)
+  return SEPARATOR_OR_QUOTE.test(description) ||
+    isNumberContinuation(description)
     ? quoteText(description)
     : description;
 }

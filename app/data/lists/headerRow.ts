@@ -1,12 +1,17 @@
 import { trimCode } from '../codeText';
-import { isTextFormula, readCellValues, unquoteCell } from './cells';
+import {
+  isTextFormula,
+  MAX_COLUMN_COUNT,
+  readCellValues,
+  unquoteCell,
+} from './cells';
 import { isCodeHeading, isKnownHeading } from './headings';
 import { findLineIndexes, isDataLine } from './lines';
 import { ANY_SEPARATOR, detectSeparator } from './separators';
 
 const MAX_CANDIDATE_COUNT = 10;
 const MAX_WRAPPED_LINE_COUNT = 4;
-const MAX_COLUMN_COUNT = 500;
+
 const NUMERIC_CELL = /^[\s="]*[+-]?\d[\d\s.]*["\s]*$/;
 /** A first column headed `#`, which would otherwise make the line a comment. */
 const NUMBER_SIGN_HEADING = /^# ?[,;\t|]/;
@@ -50,7 +55,7 @@ function readCandidate(
     endIndex: startIndex + lineCount,
     text: trimCode(text),
     separator,
-    headings: readCellValues(text, separator).slice(0, MAX_COLUMN_COUNT),
+    headings: readCellValues(text, separator),
   };
 }
 
@@ -59,7 +64,9 @@ function getFilledHeadings(row: HeaderRow): string[] {
 }
 
 function hasNumericCell(row: HeaderRow): boolean {
-  return row.text.split(ANY_SEPARATOR).some(cell => NUMERIC_CELL.test(cell));
+  return row.text
+    .split(ANY_SEPARATOR, MAX_COLUMN_COUNT)
+    .some(cell => NUMERIC_CELL.test(cell));
 }
 
 /** Returns the number of known headings in `row`, or 0 if it cannot be the header row. */
@@ -78,10 +85,11 @@ function scoreCandidate(
       : 0;
   }
   const unknownHeadings = headings.filter(heading => !isKnownHeading(heading));
-  // `Part number,AB-12` is a title, and `AB-12,Barcode` is an entry.
-  const isLabelAndValue =
-    headings.length === 2 && unknownHeadings.some(text => /\d/.test(text));
-  return isLabelAndValue ? 0 : headings.length - unknownHeadings.length;
+  // `Part number,AB-12` is a title, and `AB-12,Laptop,Asset` is an entry.
+  const hasValue = unknownHeadings.some(
+    text => /\d/.test(text) && (headings.length === 2 || text === headings[0]),
+  );
+  return hasValue ? 0 : headings.length - unknownHeadings.length;
 }
 
 /** Returns the first row, or the first row of several text cells if only one-cell titles precede it. */

@@ -36,6 +36,17 @@ export interface ListLayout {
   availableColumns: AvailableColumn[];
 }
 
+/** The body of a list: the lines from `startIndex` up to, but excluding, `endIndex`. */
+export interface ListBody {
+  /** The whole text of the list. */
+  text: string;
+  lines: readonly string[];
+  startIndex: number;
+  endIndex: number;
+  /** The header row's text, which a paginated report repeats. */
+  headerText: string | null;
+}
+
 function createTableLayout(
   separator: string,
   header: HeaderRow | null,
@@ -55,7 +66,10 @@ function createTableLayout(
     separator,
     columns: mode === 'serial' ? { ...columns, quantity: null } : columns,
     columnCount:
-      headings?.length ?? (isShiftPossible ? usualCellCount : Infinity),
+      headings?.length ??
+      (isShiftPossible
+        ? Math.max(usualCellCount, (columns.description ?? 0) + 1)
+        : Infinity),
     usualCellCount,
   };
 }

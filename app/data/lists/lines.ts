@@ -7,28 +7,63 @@ const MAX_LINE_LENGTH = 50_000;
 const DOS_END_OF_FILE = '\u001A';
 const EMPTY_QUOTED_CELLS = /^""(?:[,;\t]+"")*[,;\t]*$/;
 
-/** Matches a formula error that a spreadsheet saved in place of a value. */
-export const SPREADSHEET_ERROR =
+const SPREADSHEET_ERROR =
   /^#(?:N\/A|NV|NAME\?|(?:REF|VALUE|NUM|NULL|DIV\/0|SPILL|WERT|BEZUG)!)(?=$|[,;\t|])/;
 
 export type LineKind =
   'data' | 'blank' | 'comment' | 'empty_cells' | 'rejected_marker' | 'too_long';
 
-/** Splits `text` at LF, CRLF and CR. */
-export function splitLines(text: string): string[] {
-  return text.replace(/\r\n?/g, '\n').split('\n');
+/** Whether the first cell of `text` is a formula error that a spreadsheet saved in place of a value. */
+export function isSpreadsheetError(text: string): boolean {
+  return (text[1] ?? '') >= 'A' && SPREADSHEET_ERROR.test(text);
 }
 
-/** Removes empty trailing cells from a trimmed `line`. */
+/** Splits `text` at LF, CRLF and CR. On Hermes, this is several times faster than one regular expression. */
+export function splitLines(text: string): string[] {
+  const lfText = text.includes('\r')
+    ? text.split('\r\n').join('\n').split('\r').join('\n')
+    : text;
+  return lfText.split('\n');
+}
+
+/** Removes empty trailing cells, quoted or not, from a trimmed `line`. */
 export function trimTrailingSeparators(line: string): string {
   let end = line.length;
-  while (
-    end > 0 &&
-    (isPlainSeparator(line[end - 1]) || trimCode(line.charAt(end - 1)) === '')
-  ) {
-    end -= 1;
+  while (end > 0) {
+    const character = line[end - 1] ?? '';
+    if (isPlainSeparator(character) || trimCode(character) === '') {
+      end -= 1;
+    } else if (
+      character === '"' &&
+      line[end - 2] === '"' &&
+      isPlainSeparator(line[end - 3])
+    ) {
+      end -= 3;
+    } else {
+      break;
+    }
   }
-  return line.slice(0, end);
+  return end === line.length ? line : line.slice(0, end);
+}
+
+/**
+ * Whether `line` is a data line with nothing to trim, unquote or unwrap at either end. The
+ * readers skip those steps for such a line, which keeps a large import fast on Hermes.
+ */
+export function isBareLine(line: string): boolean {
+  const first = line[0] ?? '';
+  const last = line[line.length - 1] ?? '';
+  // The range from `0` to `z` excludes whitespace, quotes, commas and `#`.
+  return (
+    first >= '0' &&
+    first <= 'z' &&
+    first !== ';' &&
+    first !== '=' &&
+    last >= '0' &&
+    last <= 'z' &&
+    last !== ';' &&
+    line.length <= MAX_LINE_LENGTH
+  );
 }
 
 /** Classifies a trimmed `line`. Only a `data` line can be an entry, a title, a header row or a total row. */
@@ -37,7 +72,7 @@ export function getLineKind(line: string): LineKind {
   if (firstCharacter === undefined || line === DOS_END_OF_FILE) {
     return 'blank';
   }
-  if (firstCharacter === '#' && !SPREADSHEET_ERROR.test(line)) {
+  if (firstCharacter === '#' && !isSpreadsheetError(line)) {
     return line.startsWith(REJECTED_MARKER) ? 'rejected_marker' : 'comment';
   }
   if (line.length > MAX_LINE_LENGTH) {

@@ -5,13 +5,14 @@ import { detectLayout, type ListLayout } from './layout';
 import { splitLines } from './lines';
 import type { ParseOptions } from './parseOptions';
 import type { ReportedLine } from './parseResult';
-import { readQuantityLine, readSerialLine } from './plainLines';
+import { readPlainLines } from './plainLines';
 import { SKIP_REASONS } from './reasons';
-import { type ListBody, readTableRows } from './tableRows';
+import { readTableRows } from './tableRows';
 import { findTotalRow, type TotalRow } from './totalRow';
 
 /** A list's text with its structure and the outcome of its lines. */
 export interface ListDocument {
+  text: string;
   lines: string[];
   layout: ListLayout;
   totalRow: TotalRow | null;
@@ -57,33 +58,6 @@ function readPreamble(
   }
 }
 
-function readPlainLines(
-  collector: EntryCollector,
-  { lines, startIndex, endIndex, headerText }: ListBody,
-  { mode }: ParseOptions,
-  fixedSeparator: string | null,
-): void {
-  for (let index = startIndex; index < endIndex; index += 1) {
-    const rawLine = lines[index];
-    if (!rawLine) {
-      continue;
-    }
-    const lineNo = index + 1;
-    const line = trimCode(rawLine);
-    if (line === headerText) {
-      collector.skipLine(lineNo, line, SKIP_REASONS.header);
-    } else if (!collector.consumeNonDataLine(lineNo, line)) {
-      const reason =
-        mode === 'serial'
-          ? readSerialLine(collector, lineNo, line)
-          : readQuantityLine(collector, lineNo, line, fixedSeparator);
-      if (reason !== null) {
-        collector.rejectLine(lineNo, line, reason);
-      }
-    }
-  }
-}
-
 /** Reports the total row at `totalIndex` and the comments after it. */
 function readFooter(
   collector: EntryCollector,
@@ -110,6 +84,7 @@ export function readList(text: string, options: ParseOptions): ListDocument {
   const hasEncodingErrors = text.includes(REPLACEMENT_CHARACTER);
   const collector = new EntryCollector(options.mode, hasEncodingErrors);
   const body = {
+    text,
     lines,
     startIndex: layout.bodyIndex,
     endIndex: totalRow?.index ?? lines.length,
@@ -118,12 +93,20 @@ export function readList(text: string, options: ParseOptions): ListDocument {
 
   readPreamble(collector, lines, layout);
   if (layout.table === null) {
-    readPlainLines(collector, body, options, layout.fixedSeparator);
+    readPlainLines(collector, body, options.mode, layout.fixedSeparator);
   } else if (columnError === null) {
     readTableRows(collector, body, layout.table);
     // A table's malformed rows are reported before its other rejected rows.
     collector.rejectedLines.sort(compareLineNumbers);
   }
   readFooter(collector, lines, body.endIndex);
-  return { lines, layout, totalRow, collector, hasEncodingErrors, columnError };
+  return {
+    text,
+    lines,
+    layout,
+    totalRow,
+    collector,
+    hasEncodingErrors,
+    columnError,
+  };
 }

@@ -22,8 +22,6 @@ export const REJECTION_REASONS = {
     'A quotation mark is not closed, or text follows the closing one. Correct or remove the quotation marks.',
   extraCells:
     'The row has more columns than expected, so its values may have shifted. Put quotation marks around text that contains the separator, and write numbers with digits only.',
-  quotedColumns:
-    'The line has several columns. Choose the code column, or add a line of headings.',
   missingCode: 'The code is missing. Fill it in, or choose another column.',
   codeTooLong: `The code is longer than ${MAX_CODE_LENGTH} characters. Put each code on its own line.`,
   codeLineBreak:

@@ -1,5 +1,8 @@
+import { trimCode } from '../codeText';
 import { findClosingQuote, readCellValues } from './cells';
 import type { TableLayout } from './layout';
+
+const NUMBER = /^\d[\d.,]*$/;
 
 type QuoteState = 'closed' | 'open' | 'malformed';
 
@@ -40,19 +43,29 @@ export function findRowEnd(
   return { lastIndex: endIndex, isClosed: false };
 }
 
-/** Returns the code of `line` if, with its quotes ignored, it reads as a row of its own. */
-function readStandaloneCode(
+/** Splits `line` as if it had no quotes. */
+function splitIgnoringQuotes(line: string, separator: string): string[] {
+  return line.replace(/[=]?"/g, '').split(separator).map(trimCode);
+}
+
+/** Removes each `separator` that a space follows, which is punctuation in a description. */
+function removePunctuation(line: string, separator: string): string {
+  return line.split(`${separator} `).join(' ');
+}
+
+/** Whether `line`, which continues a quoted cell, has a separator in that cell and reads as a row. */
+function isAbsorbedRow(
   line: string,
   { separator, columns }: TableLayout,
-): string | null {
-  const text = line.replace(/[=]?"/g, '');
-  const cells = text.split(separator).map(cell => cell.trim());
-  // Without a quantity to check, a row differs from prose by a separator that no space follows.
-  const isRow =
-    columns.quantity === null
-      ? text.split(`${separator} `).join('').includes(separator)
-      : /^\d[\d.,]*$/.test(cells[columns.quantity] ?? '');
-  return (isRow && cells[columns.code]) || null;
+): boolean {
+  const closeIndex = findClosingQuote(line, -1);
+  const quotedText = closeIndex === -1 ? line : line.slice(0, closeIndex);
+  const cells = splitIgnoringQuotes(line, separator);
+  return (
+    quotedText.includes(separator) &&
+    Boolean(cells[columns.code]) &&
+    (columns.quantity === null || NUMBER.test(cells[columns.quantity] ?? ''))
+  );
 }
 
 /**
@@ -63,11 +76,24 @@ export function spansSeveralRows(
   rowLines: readonly string[],
   table: TableLayout,
 ): boolean {
-  const rowCode = readCellValues(rowLines.join('\n'), table.separator)[
-    table.columns.code
-  ];
-  const codes = rowLines
-    .map(line => readStandaloneCode(line, table))
-    .filter(code => code !== null);
-  return codes.length > 1 || codes.some(code => code !== rowCode);
+  const { separator, columns } = table;
+  const [firstLine = '', ...laterLines] = rowLines;
+  const firstCells = splitIgnoringQuotes(
+    removePunctuation(firstLine, separator),
+    separator,
+  );
+  const isFirstLineComplete =
+    firstCells.length > Math.max(columns.code, columns.quantity ?? 1);
+  // After a line that has its quantity, a row typed with spaces after its separators counts too.
+  const keepsPunctuation = isFirstLineComplete && columns.quantity !== null;
+  const hasAbsorbedRow = laterLines.some(
+    line =>
+      isAbsorbedRow(removePunctuation(line, separator), table) ||
+      (keepsPunctuation && isAbsorbedRow(line, table)),
+  );
+  const rowCode = readCellValues(rowLines.join('\n'), separator)[columns.code];
+  return (
+    hasAbsorbedRow ||
+    (isFirstLineComplete && firstCells[columns.code] !== rowCode)
+  );
 }

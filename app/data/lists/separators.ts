@@ -2,7 +2,7 @@ import type { FormatOptions } from './parseOptions';
 
 const SETTING_SEPARATORS = { comma: ',', tab: '\t', semicolon: ';' };
 /** In order of precedence: a comma is common in the text of a semicolon table, but not the reverse. */
-const TABLE_SEPARATORS = ['\t', ';', ',', '|'];
+export const TABLE_SEPARATORS = ['\t', ';', ',', '|'];
 const QUOTED_SECTION = /"[^"]*"/g;
 const SEPARATOR_HINT = /^\uFEFF?"?sep=([,;\t|])(.*)$/i;
 

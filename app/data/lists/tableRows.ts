@@ -1,23 +1,15 @@
 import Papa from 'papaparse';
 
 import { trimCode } from '../codeText';
-import { unquoteCell, unwrapTextFormula } from './cells';
+import { unquoteCell } from './cells';
 import type { EntryCollector } from './EntryCollector';
-import type { TableLayout } from './layout';
+import type { ListBody, TableLayout } from './layout';
+import { isBareLine } from './lines';
 import { isNumberContinuation, parseQuantity } from './quantity';
 import { REJECTION_REASONS, SKIP_REASONS } from './reasons';
 import { findRowEnd, getQuoteState, spansSeveralRows } from './rowBoundaries';
 
 const LINE_BREAKS = /\n+/g;
-
-/** The body of a list: the lines from `startIndex` up to, but excluding, `endIndex`. */
-export interface ListBody {
-  lines: readonly string[];
-  startIndex: number;
-  endIndex: number;
-  /** The header row's text, which a paginated report repeats. */
-  headerText: string | null;
-}
 
 /** Well-formed CSV rows and the number of each one's first line. */
 interface Rows {
@@ -40,11 +32,12 @@ function collectRows(
   for (let index = startIndex; index < endIndex; index += 1) {
     const lineNo = index + 1;
     let text = lines[index] ?? '';
-    const trimmedText = text && trimCode(text);
-    if (
-      trimmedText === '' ||
-      collector.consumeNonDataLine(lineNo, trimmedText)
-    ) {
+    if (text === '') {
+      continue;
+    }
+    const isBare = isBareLine(text);
+    const trimmedText = isBare ? text : trimCode(text);
+    if (!isBare && collector.consumeNonDataLine(lineNo, trimmedText)) {
       continue;
     }
     if (trimmedText === headerText) {
@@ -91,14 +84,11 @@ function getCell(cells: readonly string[], column: number | null): string {
   return (cell[0] === ' ' ? unquoteCell(cell) : null) ?? trimCode(cell);
 }
 
-/** Whether an unquoted separator may have moved the code or the quantity to a later cell. */
+/** Whether, in a row with extra `cells`, an unquoted separator may have moved the code or the quantity. */
 function hasShiftedCells(
   cells: readonly string[],
   { columns, columnCount, usualCellCount }: TableLayout,
 ): boolean {
-  if (cells.length <= columnCount) {
-    return false;
-  }
   const firstExtraColumn =
     cells.length > usualCellCount
       ? Math.min(Math.max(columns.code, columns.quantity ?? 0) + 1, columnCount)
@@ -115,7 +105,7 @@ function readRow(
   table: TableLayout,
 ): string | null {
   const { columns, separator } = table;
-  if (hasShiftedCells(cells, table)) {
+  if (cells.length > table.columnCount && hasShiftedCells(cells, table)) {
     return REJECTION_REASONS.extraCells;
   }
   const codeCell = getCell(cells, columns.code);
@@ -139,7 +129,7 @@ function readRow(
   ) {
     return REJECTION_REASONS.ambiguousDescription;
   }
-  const quantity = parseQuantity(unwrapTextFormula(quantityCell), separator);
+  const quantity = parseQuantity(quantityCell, separator);
   return collector.addRow(lineNo, codeCell, quantity, descriptionCell);
 }
 

@@ -5,7 +5,7 @@ import { isLineNumberSequence } from './columns';
 import { isQuantityHeading, isSerialHeading, isTotalLabel } from './headings';
 import type { ListDocument } from './readList';
 import { SKIP_REASONS } from './reasons';
-import { ANY_SEPARATOR } from './separators';
+import { TABLE_SEPARATORS } from './separators';
 
 const MAX_EXAMPLE_COUNT = 3;
 const MAX_EXAMPLE_LENGTH = 40;
@@ -106,14 +106,30 @@ function getCodeWarnings(
   ];
 }
 
+function findEntriesWithSeparator({
+  text,
+  collector,
+}: ListDocument): ChecklistEntry[] {
+  return TABLE_SEPARATORS.filter(separator => text.includes(separator))
+    .map(separator =>
+      collector.entries.filter(({ code }) => code.includes(separator)),
+    )
+    .reduce(
+      (most, entries) => (entries.length > most.length ? entries : most),
+      [],
+    );
+}
+
 function getSerialColumnWarnings(
-  { lines, layout: { table, header }, collector }: ListDocument,
+  list: ListDocument,
   sample: readonly ChecklistEntry[],
 ): (string | null)[] {
+  const { table, header } = list.layout;
+  const entriesWithSeparator = findEntriesWithSeparator(list);
   if (table === null) {
-    const entry = collector.entries.find(
-      ({ code, lineNo }) =>
-        ANY_SEPARATOR.test(code) && lines[lineNo - 1]?.[0] !== '"',
+    // A separator inside quotes is deliberate.
+    const entry = entriesWithSeparator.find(({ code, lineNo }) =>
+      list.lines[lineNo - 1]?.trim().startsWith(code),
     );
     return [
       describeLines(
@@ -132,9 +148,7 @@ function getSerialColumnWarnings(
   return [
     describeLines(
       'A cell may hold several codes, but is read as one. Put each code in its own row.',
-      toExamples(
-        collector.entries.filter(({ code }) => ANY_SEPARATOR.test(code)),
-      ),
+      toExamples(entriesWithSeparator),
     ),
     headings.some(isQuantityHeading) &&
     !isSerialHeading(headings[table.columns.code] ?? '')
