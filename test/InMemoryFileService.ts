@@ -2,7 +2,7 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 
 import type { ExportFile, FileService, PickedFile } from '@app/modules/files';
 
-export interface SharedFile {
+interface SharedFile {
   fileName: string;
   mimeType: string;
   text: string;

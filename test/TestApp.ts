@@ -90,7 +90,7 @@ export class TestApp {
   }
 
   async pickBackup(content: string | Uint8Array) {
-    this.services.files.queuePick('backup.json', content);
+    this.services.files.queuePick('backup.jsonl', content);
     return (await this.dispatch(pickBackup(() => {})))!;
   }
 

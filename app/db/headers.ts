@@ -11,6 +11,7 @@ import {
   getChecklistKey,
   getCountKey,
   getLogPrefix,
+  getMarkerKey,
   getSessionKey,
   parseKey,
 } from './keys';
@@ -30,11 +31,14 @@ export interface StoredHeaders extends Headers {
   damagedIds: HeaderIds;
 }
 
-/** Throws for an invalid header, which a later launch would report as damaged. */
-export function serializeChecklist(checklist: Checklist): KeyValuePair {
+/**
+ * A checklist's header and marker are created and removed together. A marker
+ * without a header therefore means damage, not an interrupted import.
+ */
+export function serializeChecklist(checklist: Checklist): KeyValuePair[] {
   return [
-    getChecklistKey(checklist.id),
-    JSON.stringify(checklistSchema.parse(checklist)),
+    [getChecklistKey(checklist.id), JSON.stringify(checklist)],
+    [getMarkerKey(checklist.id), 'true'],
   ];
 }
 
@@ -47,8 +51,8 @@ export function serializeSession(session: Session): KeyValuePair {
 }
 
 /**
- * A session's header and log count are created and removed together. A count
- * without a header therefore means damage, and protects the log from collection.
+ * The log count is also the session's marker: one without a header means damage,
+ * and protects the log from collection.
  */
 export function serializeNewSession(
   session: Session,
@@ -64,6 +68,7 @@ export function serializeNewSession(
 export function getRootKeys({ checklistIds, sessionIds }: HeaderIds): string[] {
   return [
     ...checklistIds.map(getChecklistKey),
+    ...checklistIds.map(getMarkerKey),
     ...sessionIds.map(getSessionKey),
     ...sessionIds.map(id => getCountKey(getLogPrefix(id))),
   ];
@@ -93,8 +98,11 @@ export async function readHeaders(
   const sessionIds = new Map<string, string>();
   for (const key of (await listKeys(storage)).liveKeys) {
     const parsed = parseKey(key);
-    if (parsed.type === 'checklist_header') {
-      checklistIds.set(key, parsed.checklistId);
+    if (
+      parsed.type === 'checklist_header' ||
+      parsed.type === 'checklist_marker'
+    ) {
+      checklistIds.set(getChecklistKey(parsed.checklistId), parsed.checklistId);
     } else if (
       parsed.type === 'session_header' ||
       parsed.type === 'log_count'

@@ -11,8 +11,8 @@ export interface RevisionReference {
   revisionId: string;
 }
 
-export type ParsedKey =
-  | { type: 'checklist_header'; checklistId: string }
+type ParsedKey =
+  | { type: 'checklist_header' | 'checklist_marker'; checklistId: string }
   | ({ type: 'revision_data' } & RevisionReference)
   | {
       type: 'session_header' | 'log_count' | 'log_chunk' | 'result_chunk';
@@ -22,6 +22,10 @@ export type ParsedKey =
 
 export function getChecklistKey(checklistId: string): string {
   return `checklist:${checklistId}`;
+}
+
+export function getMarkerKey(checklistId: string): string {
+  return `${getChecklistKey(checklistId)}:marker`;
 }
 
 export function getRevisionPrefix(
@@ -54,6 +58,9 @@ export function getCountKey(prefix: string): string {
 export function parseKey(key: string): ParsedKey {
   const [owner, id, child, suffix] = key.split(':');
   if (owner === 'checklist' && id !== undefined) {
+    if (child === 'marker') {
+      return { type: 'checklist_marker', checklistId: id };
+    }
     return child === undefined
       ? { type: 'checklist_header', checklistId: id }
       : { type: 'revision_data', checklistId: id, revisionId: child };

@@ -19,7 +19,7 @@ import {
   runUntilStop,
 } from './appState';
 
-// Above 450 sessions, the headers of a deletion or a restore exceed one batch.
+// From 451 sessions, the headers of a deletion or a restore exceed one batch.
 const LARGE_SESSION_COUNT = 460;
 
 async function addSessions(app, name, sessionCount) {

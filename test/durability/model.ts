@@ -16,7 +16,7 @@ import {
 import type { TestApp } from '../TestApp';
 
 /** Lists have the one entry X. `scans` holds the codes that are not undone. */
-export interface Model {
+interface Model {
   lists: { name: string; quantity: number }[];
   sessions: {
     reference: string;

@@ -48,7 +48,7 @@ export async function importBackup(
     } else if (item.type === 'checklist' && addedIds.has(item.checklist.id)) {
       const revision = getCurrentRevision(item.checklist);
       await writeEditorText(storage, revision, item.editorText);
-      rootPairs.push(serializeChecklist(item.checklist));
+      rootPairs.push(...serializeChecklist(item.checklist));
     } else if (item.type === 'session' && addedIds.has(item.session.id)) {
       await writeLogRecords(storage, item.session.id, item.records);
       await writeResultLines(storage, item.session.id, item.resultLines);

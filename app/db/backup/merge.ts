@@ -5,7 +5,7 @@ import type { Session } from '@app/data/session';
 import type { Headers, StoredHeaders } from '../headers';
 
 /** What a restore adds to the stored data. */
-export interface Merge extends Headers {
+interface Merge extends Headers {
   existingChecklistCount: number;
   existingSessionCount: number;
   /** For the operator: whatever the backup holds that is neither added nor already there. */

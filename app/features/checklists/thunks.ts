@@ -94,7 +94,7 @@ function writeChecklist(draft: ChecklistDraft): AppThunk<Promise<Checklist>> {
     try {
       await writeEntries(storage, revision, draft.entries);
       await writeEditorText(storage, revision, draft.editorText);
-      await storage.setItem(...serializeChecklist(checklist));
+      await storage.setMany(Object.fromEntries(serializeChecklist(checklist)));
       dispatch(applyHeaderChanges({ checklists: [checklist] }));
       return checklist;
     } finally {

@@ -41,8 +41,8 @@ export function shareBackup(
     'share',
     async (_dispatch, getState, context) => {
       const file = await context.files.createExportFile(
-        `Tallydock backup ${dayjs().format('YYYY-MM-DD HHmm')}.json`,
-        'application/json',
+        `Tallydock backup ${dayjs().format('YYYY-MM-DD HHmm')}.jsonl`,
+        'application/octet-stream',
       );
       const skippedCount = await writeBackup(
         {

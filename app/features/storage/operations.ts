@@ -15,7 +15,7 @@ export function selectStoredHeaders(state: RootState): StoredHeaders {
   };
 }
 
-/** Queues a write of all unsaved scans and settings. Never rejects. */
+/** Resolves once all earlier scans and settings are saved or flagged as unsaved. Never rejects. */
 export function saveChanges(): AppThunk<Promise<void>> {
   return (dispatch, getState, context) =>
     context.storageQueue.runTask(async () => {

@@ -26,7 +26,7 @@ const FAILURES = {
 
 export type FailureKind = keyof typeof FAILURES;
 
-export function createDamagedDataError(): OperatorError {
+function createDamagedDataError(): OperatorError {
   return new OperatorError(
     'Saved data is damaged',
     'Part of this list or check can no longer be read, so it cannot be used. Import the list again, or delete what is damaged and restore a backup.',

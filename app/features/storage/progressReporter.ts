@@ -2,7 +2,7 @@ import type { ProgressListener } from '@app/data/progress';
 
 const REPORT_INTERVAL_MS = 50;
 
-export type ProgressReporter = (fraction: number) => Promise<void>;
+type ProgressReporter = (fraction: number) => Promise<void>;
 
 /**
  * Returns a function for a long task to await after each step. At intervals it

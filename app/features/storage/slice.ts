@@ -18,7 +18,7 @@ export interface StorageState {
 }
 
 /** A change that is already in the storage. */
-export interface HeaderChanges extends Partial<StoredHeaders> {
+interface HeaderChanges extends Partial<StoredHeaders> {
   deletedIds?: HeaderIds;
 }
 

@@ -8,6 +8,8 @@ import { deleteItems } from './deletion';
 import { removeUnusedKeys, saveChanges } from './operations';
 import { applyHeaderChanges, setLaunchStatus } from './slice';
 
+export { saveChanges as retryUnsavedWrites };
+
 function loadStoredState(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, context) => {
     dispatch(setLaunchStatus('loading'));
@@ -39,11 +41,6 @@ export function launchApp(): AppThunk<Promise<void>> {
       await storageQueue.runTask(() => dispatch(removeUnusedKeys()));
     }
   };
-}
-
-/** Resolves once every earlier scan and setting is saved or has failed again. Never rejects. */
-export function retryUnsavedWrites(): AppThunk<Promise<void>> {
-  return saveChanges();
 }
 
 /** Deletes the checklists and sessions that `damagedHeaderCount` counts. */
