@@ -89,16 +89,16 @@ export class EntryCollector {
     descriptionCell: string,
   ): string | null {
     let code = codeCell;
-    if (isTextFormula(codeCell)) {
-      // A text formula states the code literally, so it cannot be damaged.
-      code = unwrapTextFormula(codeCell);
-      if (code === codeCell) {
-        return REJECTION_REASONS.malformedQuotes;
-      }
-    } else {
-      const damageReason = getDamageReason(code);
+    // Text formulas and damaged codes start with a symbol or a digit, which sort before letters.
+    if (codeCell < 'A') {
+      const isLiteral = isTextFormula(codeCell);
+      const damageReason = isLiteral ? null : getDamageReason(codeCell);
       if (damageReason !== null) {
         return damageReason;
+      }
+      code = isLiteral ? unwrapTextFormula(codeCell) : codeCell;
+      if (isLiteral && code === codeCell) {
+        return REJECTION_REASONS.malformedQuotes;
       }
     }
     if (code === '') {

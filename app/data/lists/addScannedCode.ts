@@ -13,7 +13,7 @@ import { findRowEnd, getQuoteState } from './rowBoundaries';
 
 const UNSUPPORTED_CHARACTERS = ['\n', '\r', '\0', REPLACEMENT_CHARACTER];
 
-export interface ScannedCodeResult {
+interface ScannedCodeResult {
   text: string;
   outcome: 'added' | 'incremented' | 'duplicate' | 'refused';
   /** The code's expected quantity in `text`. */

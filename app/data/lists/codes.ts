@@ -9,14 +9,10 @@ const SCIENTIFIC_NOTATION = /^\d+(?:[.,]\d+[eE][+-]?|[eE]\+)\d+$/;
 
 /** Returns the reason for rejecting a `code` that a spreadsheet has damaged, or `null`. */
 export function getDamageReason(code: string): string | null {
-  const first = code[0] ?? '';
-  if (first > '9') {
-    return null;
-  }
-  if (first === '#' && isSpreadsheetError(code)) {
+  if (code[0] === '#' && isSpreadsheetError(code)) {
     return REJECTION_REASONS.codeSpreadsheetError;
   }
-  // The regular expression is too slow on Hermes to run on every numeric code.
+  // The regular expression is too slow on Hermes to run on every code.
   return (code.includes('E') || code.includes('e')) &&
     SCIENTIFIC_NOTATION.test(code)
     ? REJECTION_REASONS.codeScientific

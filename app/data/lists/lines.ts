@@ -10,7 +10,7 @@ const EMPTY_QUOTED_CELLS = /^""(?:[,;\t]+"")*[,;\t]*$/;
 const SPREADSHEET_ERROR =
   /^#(?:N\/A|NV|NAME\?|(?:REF|VALUE|NUM|NULL|DIV\/0|SPILL|WERT|BEZUG)!)(?=$|[,;\t|])/;
 
-export type LineKind =
+type LineKind =
   'data' | 'blank' | 'comment' | 'empty_cells' | 'rejected_marker' | 'too_long';
 
 /** Whether the first cell of `text` is a formula error that a spreadsheet saved in place of a value. */
