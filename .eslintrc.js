@@ -54,7 +54,8 @@ module.exports = {
         groups: [
           ['^\\u0000'],
           ['^node:'],
-          ['^react$', '^react-native$', '^@?\\w'],
+          // A type-only import's source ends in \u0000.
+          ['^react\\u0000?$', '^react-native\\u0000?$', '^@?\\w'],
           ['^@app/'],
           ['^\\.'],
         ],

@@ -12,3 +12,8 @@
   padding: 16px;
   overflow-y: auto;
 }
+
+.story-keyboard {
+  flex: none;
+  background: light-dark(#d1d3d9, #2b2b2d);
+}

@@ -7,8 +7,10 @@ import type { Preview } from '@storybook/react-vite';
 import { UiProvider } from '@app/components/UiProvider';
 
 import { isScreenStory, PHONE_SIZES } from '../dev/automation/storyConventions';
+import { installBrowserBackButton } from '../dev/services/browserBackButton';
 import { publishStoryStatus } from './publishStoryStatus';
 
+installBrowserBackButton();
 publishStoryStatus();
 
 const preview: Preview = {

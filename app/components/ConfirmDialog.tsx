@@ -1,12 +1,12 @@
-import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ActionButton, type ButtonVariant } from './ActionButton';
 import { AppText } from './AppText';
 import { ButtonRow } from './ButtonRow';
 import { ModalCard } from './ModalCard';
 
-export interface DialogButton {
+interface DialogButton {
   label: string;
   variant?: ButtonVariant;
   onPress?(): void;
@@ -21,18 +21,24 @@ export interface DialogContent {
 }
 
 interface ConfirmDialogProps extends DialogContent {
-  /** Receives the pressed button, or `null` when the dialog is dismissed. */
-  onClose(button: DialogButton | null): void;
+  /** Called before the pressed button's `onPress`, or before `onDismiss`. */
+  onClose(): void;
 }
 
 export function ConfirmDialog({
   title,
   message,
   buttons,
+  onDismiss,
   onClose,
 }: ConfirmDialogProps): ReactElement {
+  function closeDialog(action: (() => void) | undefined): void {
+    onClose();
+    action?.();
+  }
+
   return (
-    <ModalCard label={title} onDismiss={() => onClose(null)}>
+    <ModalCard label={title} onDismiss={() => closeDialog(onDismiss)}>
       <AppText accessibilityRole="header" variant="title">
         {title}
       </AppText>
@@ -46,7 +52,7 @@ export function ConfirmDialog({
             label={button.label}
             variant={button.variant}
             style={buttons.length > 2 ? styles.stackedButton : styles.button}
-            onPress={() => onClose(button)}
+            onPress={() => closeDialog(button.onPress)}
           />
         ))}
       </ButtonRow>

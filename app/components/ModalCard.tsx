@@ -1,9 +1,16 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import type { PropsWithChildren, ReactElement } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useEffect,
+  useLayoutEffect,
+} from 'react';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { usePalette } from '@app/hooks/usePalette';
 import { METRICS } from '@app/theme';
+
+import { useOverlays } from './overlays/useOverlays';
 
 interface ModalCardProps {
   label: string;
@@ -21,6 +28,12 @@ export function ModalCard({
   children,
 }: PropsWithChildren<ModalCardProps>): ReactElement {
   const palette = usePalette();
+  const { registerModal } = useOverlays();
+  useLayoutEffect(() => registerModal(), [registerModal]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
+
   return (
     <Portal>
       <Modal

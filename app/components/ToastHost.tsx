@@ -1,5 +1,5 @@
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -50,6 +50,10 @@ const TOAST_CONFIG: ToastConfig = {
 export function showToast(tone: ToastTone, text: string): void {
   Toast.show({ type: tone, text1: text });
   AccessibilityInfo.announceForAccessibility(text);
+}
+
+export function hideToast(): void {
+  Toast.hide();
 }
 
 export function ToastHost(): ReactElement {

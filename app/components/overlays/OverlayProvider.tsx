@@ -2,20 +2,18 @@ import {
   type PropsWithChildren,
   type ReactElement,
   useCallback,
+  useEffect,
   useMemo,
   useRef,
   useState,
 } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { toOperatorError } from '@app/data/toOperatorError';
+import { useIsKeyboardVisible } from '@app/hooks/useIsKeyboardVisible';
 import { waitForPaint } from '@app/hooks/waitForPaint';
 
-import {
-  ConfirmDialog,
-  type DialogButton,
-  type DialogContent,
-} from '../ConfirmDialog';
+import { ConfirmDialog, type DialogContent } from '../ConfirmDialog';
 import { ProgressOverlay, type TaskProgress } from '../ProgressOverlay';
 import { useActionMenu } from './useActionMenu';
 import {
@@ -28,19 +26,19 @@ import {
 export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
   const [dialog, setDialog] = useState<DialogContent | null>(null);
   const [progress, setProgress] = useState<TaskProgress | null>(null);
+  const [modalCount, setModalCount] = useState(0);
   const isTaskRunning = useRef(false);
   const { isMenuVisible, showActionMenu } = useActionMenu();
 
-  const showDialog = useCallback((content: DialogContent) => {
-    Keyboard.dismiss();
-    setDialog(content);
-    AccessibilityInfo.announceForAccessibility(content.title);
+  const registerModal = useCallback(() => {
+    setModalCount(count => count + 1);
+    return () => setModalCount(count => count - 1);
   }, []);
 
   const showMessage = useCallback(
     (title: string, message: string) =>
-      showDialog({ title, message, buttons: [{ label: 'OK' }] }),
-    [showDialog],
+      setDialog({ title, message, buttons: [{ label: 'OK' }] }),
+    [],
   );
 
   const runTask = useCallback<Overlays['runTask']>(
@@ -49,7 +47,6 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
         return;
       }
       isTaskRunning.current = true;
-      Keyboard.dismiss();
       setProgress({ label, fraction: null });
       try {
         await waitForPaint();
@@ -66,25 +63,32 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
   );
 
   const overlays = useMemo(
-    () => ({ showDialog, showMessage, showActionMenu, runTask }),
-    [showDialog, showMessage, showActionMenu, runTask],
+    () => ({
+      showDialog: setDialog,
+      showMessage,
+      showActionMenu,
+      registerModal,
+      runTask,
+    }),
+    [showMessage, showActionMenu, registerModal, runTask],
   );
 
-  function closeDialog(button: DialogButton | null): void {
-    setDialog(null);
-    if (button) {
-      button.onPress?.();
-    } else {
-      dialog?.onDismiss?.();
+  const isScreenBlocked = modalCount > 0 || progress !== null;
+  const isOverlayVisible = isScreenBlocked || isMenuVisible;
+  // Only an on-screen keyboard is dismissed: a keyboard scanner's field must keep its focus.
+  const shouldDismissKeyboard = useIsKeyboardVisible() && isOverlayVisible;
+  useEffect(() => {
+    if (shouldDismissKeyboard) {
+      Keyboard.dismiss();
     }
-  }
+  }, [shouldDismissKeyboard]);
 
-  const isScreenBlocked = dialog !== null || progress !== null;
   return (
     <OverlaysContext value={overlays}>
-      <OverlayVisibilityContext value={isScreenBlocked || isMenuVisible}>
+      <OverlayVisibilityContext value={isOverlayVisible}>
         <View
           collapsable={false}
+          accessibilityElementsHidden={isScreenBlocked}
           importantForAccessibility={
             isScreenBlocked ? 'no-hide-descendants' : 'auto'
           }
@@ -94,7 +98,7 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
         </View>
       </OverlayVisibilityContext>
       {progress && <ProgressOverlay {...progress} />}
-      {dialog && <ConfirmDialog {...dialog} onClose={closeDialog} />}
+      {dialog && <ConfirmDialog {...dialog} onClose={() => setDialog(null)} />}
     </OverlaysContext>
   );
 }

@@ -11,6 +11,8 @@ export interface Overlays {
   /** Shows a dialog with one OK button. */
   showMessage(title: string, message: string): void;
   showActionMenu(menu: ActionMenu): void;
+  /** Counts a modal as open until the returned function is called. */
+  registerModal(): () => void;
   /**
    * Runs `task` behind a progress overlay, and shows its failure in a dialog.
    * A call made while a task runs is ignored, so a double tap acts once.

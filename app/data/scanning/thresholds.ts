@@ -21,4 +21,10 @@ export const APPEARANCE_TIMEOUT_MS = 750;
 /** How long a tap-to-scan request waits for a barcode. */
 export const TAP_SCAN_TIMEOUT_MS = 3000;
 
+/** How often a running camera checks that the JavaScript thread is responsive. */
+export const HEARTBEAT_INTERVAL_MS = 100;
+
+/** The gap between heartbeats from which the time counts as a pause. */
+export const MIN_STALL_DURATION_MS = 300;
+
 export const MAX_TRACKED_BARCODE_COUNT = 200;

@@ -36,19 +36,19 @@ export class SessionController {
       storage,
       getCooldownMs,
     );
-    this.setCameraPaused(this.isCameraPaused);
+    this.setCameraPaused(this.isCameraPaused, performance.now());
   }
 
   closeSession(): void {
     this.activeSession = null;
   }
 
-  setCameraPaused(isPaused: boolean): void {
+  setCameraPaused(isPaused: boolean, timestampMs: number): void {
     this.isCameraPaused = isPaused;
     if (isPaused) {
-      this.activeSession?.cameraFilter.pause(performance.now());
+      this.activeSession?.cameraFilter.pause(timestampMs);
     } else {
-      this.activeSession?.cameraFilter.resume(performance.now());
+      this.activeSession?.cameraFilter.resume(timestampMs);
     }
   }
 

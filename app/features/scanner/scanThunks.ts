@@ -46,9 +46,12 @@ export function processCameraFrame(frame: CameraFrame): AppThunk {
 }
 
 /** The camera starts paused. */
-export function setCameraPaused(isPaused: boolean): AppThunk {
+export function setCameraPaused(
+  isPaused: boolean,
+  timestampMs = performance.now(),
+): AppThunk {
   return (dispatch, _getState, { sessionController }) => {
-    sessionController.setCameraPaused(isPaused);
+    sessionController.setCameraPaused(isPaused, timestampMs);
     if (isPaused) {
       dispatch(setLabelHeld(false));
     }

@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { useAppDispatch } from '@app/redux/hooks';
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
+import { selectSessions } from '../slice';
 import { type CodeMatch, searchScannedCode } from '../thunks';
 
 /** The pause in typing after which the scan logs are read. */
@@ -30,9 +31,10 @@ interface CodeSearchControls {
   restartSearch(): void;
 }
 
-/** Searches the scan logs for `query`, and starts again whenever it changes. */
+/** Searches the scan logs for `query`, and starts again whenever it or the sessions change. */
 export function useCodeSearch(query: string): CodeSearchControls {
   const dispatch = useAppDispatch();
+  const sessions = useAppSelector(selectSessions);
   const [search, setSearch] = useState(STARTED_SEARCH);
   const [restartCount, setRestartCount] = useState(0);
   const abortController = useRef<AbortController>(null);
@@ -77,7 +79,7 @@ export function useCodeSearch(query: string): CodeSearchControls {
       clearTimeout(timer);
       controller.abort();
     };
-  }, [dispatch, query, restartCount]);
+  }, [dispatch, query, restartCount, sessions]);
 
   return {
     search: query === '' ? null : search,

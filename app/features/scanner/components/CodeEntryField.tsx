@@ -29,9 +29,9 @@ export function CodeEntryField({
   const palette = usePalette();
   const [text, setText] = useState('');
 
-  function submitText(): void {
+  function submitText(value: string): void {
     setText('');
-    onSubmit(text);
+    onSubmit(value);
   }
 
   return (
@@ -49,14 +49,15 @@ export function CodeEntryField({
         {...VERBATIM_INPUT_PROPS}
         {...focusProps}
         onChangeText={setText}
-        onSubmitEditing={submitText}
+        // The native text, because `text` can lag behind fast typing.
+        onSubmitEditing={event => submitText(event.nativeEvent.text)}
       />
       {text !== '' && (
         <IconButton
           icon="arrow-up-circle"
           label="Add code"
           size={30}
-          onPress={submitText}
+          onPress={() => submitText(text)}
         />
       )}
     </View>

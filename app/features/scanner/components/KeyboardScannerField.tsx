@@ -14,23 +14,25 @@ import { CameraMessage } from './camera/CameraMessage';
 /** Long enough for another field to report that it took the focus. */
 const REFOCUS_INTERVAL_MS = 80;
 const IDLE_DELAY_MS = 1000;
-const MAX_PENDING_TEXT_LENGTH = 24;
+const MAX_PENDING_TEXT_LENGTH = 16;
 
 interface KeyboardScannerFieldProps {
   /** False while the operator types in another field, or the screen is not in front. */
   shouldHoldFocus: boolean;
   onScan(value: string): void;
+  /** Called for text that no Enter key followed. It is not a scan, and may be part of a code. */
+  onIncompleteScan(): void;
 }
 
 /** An invisible, focused field that receives a keyboard scanner's keystrokes. */
 export function KeyboardScannerField({
   shouldHoldFocus,
   onScan,
+  onIncompleteScan,
 }: KeyboardScannerFieldProps): ReactElement {
   const input = useRef<TextInput>(null);
   const [buffer] = useState(() => new KeyboardScanBuffer());
   const [isFocused, setIsFocused] = useState(false);
-  // Text that no Enter key followed, which means that the scanner sends none.
   const [stalledText, setStalledText] = useState('');
 
   useEffect(() => {
@@ -44,9 +46,13 @@ export function KeyboardScannerField({
     return () => clearInterval(timer);
   }, [isFocused, shouldHoldFocus]);
 
-  const handleIdle = useDebouncedCallback((pendingText: string) => {
-    setStalledText(pendingText);
-    if (pendingText === '' && buffer.isClearable) {
+  const handleIdle = useDebouncedCallback((fieldText: string) => {
+    // Consumed here, so that it is not joined to the next scan.
+    const pendingText = buffer.takeScan(fieldText);
+    if (pendingText.trim() !== '') {
+      setStalledText(pendingText);
+      onIncompleteScan();
+    } else if (buffer.isClearable) {
       input.current?.clear();
     }
   }, IDLE_DELAY_MS);
@@ -54,7 +60,12 @@ export function KeyboardScannerField({
   function submitScan(fieldText: string): void {
     onScan(buffer.takeScan(fieldText));
     setStalledText('');
-    handleIdle('');
+    handleIdle(fieldText);
+  }
+
+  function handleChangeText(fieldText: string): void {
+    buffer.updateText(fieldText);
+    handleIdle(fieldText);
   }
 
   function renderMessage(): ReactElement {
@@ -71,8 +82,8 @@ export function KeyboardScannerField({
       return (
         <CameraMessage
           icon="keyboard-return"
-          title="Waiting for Enter"
-          message={`Received ${shortenMiddle(stalledText, MAX_PENDING_TEXT_LENGTH)}. Set the scanner to send Enter after each code.`}
+          title="Not counted: no Enter key"
+          message={`Got ${shortenMiddle(stalledText, MAX_PENDING_TEXT_LENGTH)}. Set the scanner to send Enter, then scan again.`}
         />
       );
     }
@@ -100,7 +111,7 @@ export function KeyboardScannerField({
         {...VERBATIM_INPUT_PROPS}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        onChangeText={fieldText => handleIdle(buffer.updateText(fieldText))}
+        onChangeText={handleChangeText}
         onSubmitEditing={event => submitScan(event.nativeEvent.text)}
       />
     </View>

@@ -43,6 +43,7 @@ const MAX_CODE_LENGTH = 26;
 interface QuantityKeypadProps {
   row: ScanRow;
   onSubmit(quantity: number): void;
+  onTypingChange(isTyping: boolean): void;
   onCancel(): void;
 }
 
@@ -50,6 +51,7 @@ interface QuantityKeypadProps {
 export function QuantityKeypad({
   row,
   onSubmit,
+  onTypingChange,
   onCancel,
 }: QuantityKeypadProps): ReactElement {
   const palette = usePalette();
@@ -108,6 +110,8 @@ export function QuantityKeypad({
           onChangeText={text =>
             changeExpression(text.replace(/[*x]/g, MULTIPLY_KEY))
           }
+          onFocus={() => onTypingChange(true)}
+          onBlur={() => onTypingChange(false)}
           onSubmitEditing={submitQuantity}
         />
         <ControlText

@@ -10,6 +10,7 @@ import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { useScanSignal } from '../hooks/useScanSignal';
 import {
   dismissProblem,
+  playScanFeedback,
   processCameraFrame,
   setCameraPaused,
   submitCode,
@@ -25,8 +26,7 @@ import { formatProblem, HELD_LABEL_HINT } from './scanMessages';
 interface ScannerInputPanelProps {
   title: string;
   isCollapsed: boolean;
-  isCovered: boolean;
-  /** Whether the operator is typing in the code field or the search field. */
+  /** Whether the operator is typing in another field. */
   isTyping: boolean;
 }
 
@@ -34,7 +34,6 @@ interface ScannerInputPanelProps {
 export function ScannerInputPanel({
   title,
   isCollapsed,
-  isCovered,
   isTyping,
 }: ScannerInputPanelProps): ReactElement {
   const dispatch = useAppDispatch();
@@ -53,7 +52,8 @@ export function ScannerInputPanel({
     [dispatch],
   );
   const handlePausedChange = useCallback(
-    (isPaused: boolean) => dispatch(setCameraPaused(isPaused)),
+    (isPaused: boolean, timestampMs: number) =>
+      dispatch(setCameraPaused(isPaused, timestampMs)),
     [dispatch],
   );
 
@@ -87,6 +87,7 @@ export function ScannerInputPanel({
         <KeyboardScannerField
           shouldHoldFocus={isFocused && !isTyping}
           onScan={value => dispatch(submitCode(value, 'keyboard'))}
+          onIncompleteScan={() => dispatch(playScanFeedback('problem'))}
         />
       </ScanPanel>
     );
@@ -98,7 +99,6 @@ export function ScannerInputPanel({
       hint={
         inputMode === 'tap' ? 'Aim at one barcode, then tap Scan.' : heldHint
       }
-      isCovered={isCovered}
       onFrame={handleFrame}
       onPausedChange={handlePausedChange}
     />

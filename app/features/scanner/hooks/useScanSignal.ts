@@ -1,6 +1,7 @@
+import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { showToast } from '@app/components/ToastHost';
+import { hideToast, showToast } from '@app/components/ToastHost';
 import { isCheckComplete } from '@app/data/scanTotals';
 import { useOnChange } from '@app/hooks/useOnChange';
 import { useAppSelector } from '@app/redux/hooks';
@@ -38,6 +39,7 @@ export function useScanSignal(): ScanSignal {
       showToast('success', 'Everything is in');
     }
   });
+  useEffect(() => hideToast, []);
 
   if (isFlashing) {
     return 'success';

@@ -15,6 +15,7 @@ import { useAppNavigation } from '@app/navigation/routes';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { METRICS } from '@app/theme';
 
+import { FinishDialog } from '../components/FinishDialog';
 import { QuantityKeypad } from '../components/QuantityKeypad';
 import { ScanCounters } from '../components/ScanCounters';
 import { ScanList } from '../components/ScanList';
@@ -46,18 +47,23 @@ function ActiveScanner({ session }: { session: Session }): ReactElement {
   const isKeyboardVisible = useIsKeyboardVisible();
   const [isTyping, setIsTyping] = useState(false);
   const [keypadRow, setKeypadRow] = useState<ScanRow | null>(null);
+  const [isFinishDialogOpen, setIsFinishDialogOpen] = useState(false);
   useKeepAwake();
+
+  function closeKeypad(): void {
+    setKeypadRow(null);
+    setIsTyping(false);
+  }
 
   return (
     <ScreenLayout
       title={checklistSnapshotName}
       hasHeader={false}
-      footer={<ScannerButtons mode={mode} />}
+      footer={<ScannerButtons onFinish={() => setIsFinishDialogOpen(true)} />}
     >
       <ScannerInputPanel
         title={checklistSnapshotName}
         isCollapsed={isKeyboardVisible}
-        isCovered={keypadRow !== null}
         isTyping={isTyping}
       />
       {!isKeyboardVisible && (
@@ -78,11 +84,18 @@ function ActiveScanner({ session }: { session: Session }): ReactElement {
       {keypadRow && (
         <QuantityKeypad
           row={keypadRow}
-          onCancel={() => setKeypadRow(null)}
+          onTypingChange={setIsTyping}
+          onCancel={closeKeypad}
           onSubmit={quantity => {
             dispatch(setScanQuantity(keypadRow.index, quantity));
-            setKeypadRow(null);
+            closeKeypad();
           }}
+        />
+      )}
+      {isFinishDialogOpen && (
+        <FinishDialog
+          mode={mode}
+          onClose={() => setIsFinishDialogOpen(false)}
         />
       )}
     </ScreenLayout>

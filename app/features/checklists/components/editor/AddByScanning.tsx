@@ -69,10 +69,8 @@ export function AddByScanning({
     [filter, addValue],
   );
   const handlePausedChange = useCallback(
-    (isPaused: boolean) =>
-      isPaused
-        ? filter.pause(performance.now())
-        : filter.resume(performance.now()),
+    (isPaused: boolean, timestampMs: number) =>
+      isPaused ? filter.pause(timestampMs) : filter.resume(timestampMs),
     [filter],
   );
 

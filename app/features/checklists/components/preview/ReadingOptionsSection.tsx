@@ -138,9 +138,7 @@ export function ReadingOptionsSection({
       <SwitchRow
         title="First line is a heading"
         isOn={overrides.hasHeaderRow ?? parsed.hasHeaderRow}
-        onChange={hasHeaderRow =>
-          onChangeOverrides({ ...overrides, hasHeaderRow })
-        }
+        onChange={hasHeaderRow => onChangeOverrides({ hasHeaderRow })}
       />
       {encodingChoice && (
         <ListRow

@@ -1,9 +1,8 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 
 import { useIsOverlayVisible } from '@app/components/overlays/useOverlays';
-import type { CameraFrame } from '@app/data/scan';
 import { selectSettings } from '@app/features/settings/slice';
 import { useIsAppActive } from '@app/hooks/useIsAppActive';
 import type { CameraStatus, ZoomFactor } from '@app/modules/camera';
@@ -15,19 +14,15 @@ import { CameraProblem } from './CameraProblem';
 import { ScanFrameOutline } from './ScanFrameOutline';
 import { ScanPanel, type ScanPanelProps } from './ScanPanel';
 import { useCameraLayout } from './useCameraLayout';
+import { type FrameConsumer, useFrameDelivery } from './useFrameDelivery';
 
-interface CameraPanelProps extends ScanPanelProps {
+/** Memoize both callbacks of `FrameConsumer`. */
+interface CameraPanelProps extends ScanPanelProps, FrameConsumer {
   hint?: string;
-  /** Set while something other than a shared overlay covers the screen. */
-  isCovered?: boolean;
-  /** Memoize both callbacks. */
-  onFrame(frame: CameraFrame): void;
-  onPausedChange(isPaused: boolean): void;
 }
 
 /** The camera with its scan frame, torch and zoom. It is paused while the operator cannot aim it. */
 export function CameraPanel({
-  isCovered = false,
   onFrame,
   onPausedChange,
   ...panelProps
@@ -45,19 +40,8 @@ export function CameraPanel({
   const isActive = isFocused && isAppActive;
   const isReady = status.state === 'ready';
   const isPaused =
-    !isActive ||
-    !isReady ||
-    isOverlayVisible ||
-    isCovered ||
-    panelProps.isCollapsed;
-
-  useEffect(() => {
-    if (isPaused) {
-      return undefined;
-    }
-    onPausedChange(false);
-    return () => onPausedChange(true);
-  }, [isPaused, onPausedChange]);
+    !isActive || !isReady || isOverlayVisible || panelProps.isCollapsed;
+  const deliverFrame = useFrameDelivery(isPaused, { onFrame, onPausedChange });
 
   const problemState =
     status.state === 'ready' || status.state === 'starting'
@@ -78,7 +62,7 @@ export function CameraPanel({
             zoomFactor={zoomFactor}
             barcodeTypes={barcodeTypes}
             scanFrame={scanFrame}
-            onFrame={onFrame}
+            onFrame={deliverFrame}
             onStatusChange={setStatus}
           />
           {!problemState && (
