@@ -4,7 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, runEvent, waitForIdle } from './time';
 
 /** Covers the opening or closing animation of the Android sheet. */
-const SHEET_ANIMATION_MS = 300;
+export const SHEET_ANIMATION_MS = 300;
 
 type Name = string | RegExp;
 
@@ -43,9 +43,11 @@ export async function longPressButton(name: Name) {
   await waitForIdle();
 }
 
-/** Presses the Delete action that a swipe reveals. It is hidden from screen readers. */
-export async function pressSwipeAction() {
-  fireEvent.press(screen.getByText('Delete', { includeHiddenElements: true }));
+/** A swipe needs layout, so this runs the row's Delete action as a screen reader does. */
+export async function runDeleteAction(rowName: Name) {
+  fireEvent(getButton(rowName), 'accessibilityAction', {
+    nativeEvent: { actionName: 'delete' },
+  });
   await waitForIdle();
 }
 

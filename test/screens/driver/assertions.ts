@@ -8,7 +8,9 @@ export function expectText(...texts: (string | RegExp)[]) {
 }
 
 export function expectNoText(...texts: (string | RegExp)[]) {
-  texts.forEach(text => expect(screen.queryAllByText(text)).toHaveLength(0));
+  texts.forEach(text =>
+    expect(screen.queryAllByText(text)[0] ?? null).not.toBeOnTheScreen(),
+  );
 }
 
 export function expectLabel(...labels: (string | RegExp)[]) {
@@ -43,4 +45,12 @@ export function getScanRows() {
   return screen
     .queryAllByHintText('Shows the actions for this scan')
     .map(row => row.props.accessibilityLabel.split(', ', 2).join(', '));
+}
+
+export function expectFieldValue(label: string, expectedValue: string) {
+  expect(screen.getByLabelText(label)).toHaveDisplayValue(expectedValue);
+}
+
+export function expectSelectedTab(name: string | RegExp) {
+  expect(screen.getByRole('tab', { name })).toBeSelected();
 }
