@@ -26,6 +26,8 @@ const LIGHT_PALETTE = {
   warningContainer: '#FFF0DB',
   /** Text and icons on a `FILL_COLORS` background or on the camera. */
   onFill: '#FFFFFF',
+  /** Text and icons on an `onFill` background. */
+  primaryOnWhite: '#0B5FDA',
 };
 
 export type Palette = typeof LIGHT_PALETTE;
@@ -50,7 +52,8 @@ export const DARK_PALETTE: Palette = {
   errorContainer: '#3D1514',
   warning: '#FFB340',
   warningContainer: '#3A2708',
-  onFill: '#FFFFFF',
+  onFill: LIGHT_PALETTE.onFill,
+  primaryOnWhite: LIGHT_PALETTE.primaryOnWhite,
 };
 
 /** Backgrounds of filled buttons, banners and icon tiles, the same in both color schemes. */

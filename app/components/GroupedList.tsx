@@ -1,4 +1,10 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useMemo,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 
@@ -31,16 +37,25 @@ type ListItem<Row> =
   | { type: 'title'; section: GroupedListSection<Row> }
   | { type: 'row'; section: GroupedListSection<Row>; row: Row; index: number };
 
+/** FlashList lays out every item on each data change, so it gets more only as the operator scrolls. */
+const INITIAL_ITEM_LIMIT = 300;
+
 function flattenSections<Row>(
   sections: readonly GroupedListSection<Row>[],
+  itemLimit: number,
 ): ListItem<Row>[] {
   const items: ListItem<Row>[] = [];
   for (const section of sections) {
-    if (section.content || section.rows.length > 0) {
+    if (
+      items.length < itemLimit &&
+      (section.content || section.rows.length > 0)
+    ) {
       items.push({ type: 'title', section });
-      section.rows.forEach((row, index) =>
-        items.push({ type: 'row', section, row, index }),
-      );
+      section.rows
+        .slice(0, itemLimit - items.length)
+        .forEach((row, index) =>
+          items.push({ type: 'row', section, row, index }),
+        );
     }
   }
   return items;
@@ -56,7 +71,23 @@ export function GroupedList<Row>({
   renderRow,
   onEndReached,
 }: GroupedListProps<Row>): ReactElement {
-  const items = useMemo(() => flattenSections(sections), [sections]);
+  const [scrolledItemLimit, setScrolledItemLimit] =
+    useState(INITIAL_ITEM_LIMIT);
+  // The first render has no items, so that a new screen appears before its rows are laid out.
+  const itemLimit = useDeferredValue(scrolledItemLimit, 0);
+  const items = useMemo(
+    () => flattenSections(sections, itemLimit),
+    [sections, itemLimit],
+  );
+  const isTruncated = items.length === itemLimit;
+
+  function loadMoreItems(): void {
+    if (isTruncated) {
+      setScrolledItemLimit(Math.max(2 * itemLimit, INITIAL_ITEM_LIMIT));
+    } else {
+      onEndReached?.();
+    }
+  }
 
   function renderItem({ item }: { item: ListItem<Row> }): ReactElement {
     const { key, title, titleAction, rows, content } = item.section;
@@ -91,14 +122,14 @@ export function GroupedList<Row>({
       }
       getItemType={item => item.type}
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      ListEmptyComponent={emptyState}
+      ListFooterComponent={isTruncated ? null : footer}
+      ListEmptyComponent={isTruncated ? null : emptyState}
       contentContainerStyle={styles.content}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       // A row that is added at the top must become visible.
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={onEndReached}
+      onEndReached={loadMoreItems}
     />
   );
 }

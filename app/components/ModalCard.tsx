@@ -42,7 +42,7 @@ export function ModalCard({
         style={[styles.wrapper, position === 'bottom' && styles.bottomWrapper]}
         contentContainerStyle={[
           styles.card,
-          { backgroundColor: palette.surface },
+          { backgroundColor: palette.surface, borderColor: palette.separator },
         ]}
         onDismiss={onDismiss}
       >
@@ -59,6 +59,12 @@ export function ModalCard({
 const styles = StyleSheet.create({
   wrapper: { alignItems: 'center', padding: METRICS.margin },
   bottomWrapper: { justifyContent: 'flex-end', padding: METRICS.gap },
-  card: { borderRadius: 20, maxHeight: '100%', maxWidth: 420, width: '100%' },
+  card: {
+    borderRadius: 20,
+    borderWidth: StyleSheet.hairlineWidth,
+    maxHeight: '100%',
+    maxWidth: 420,
+    width: '100%',
+  },
   content: { gap: METRICS.gap, padding: 20 },
 });

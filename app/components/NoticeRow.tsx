@@ -6,7 +6,6 @@ import { ListRow } from './ListRow';
 const NOTICE_ICONS = {
   warning: 'alert',
   error: 'alert-circle',
-  primary: 'information',
 } as const;
 
 interface NoticeRowProps {

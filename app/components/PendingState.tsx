@@ -4,19 +4,22 @@ import type { LoadedValue } from '@app/hooks/useLoadedValue';
 
 import { ErrorState } from './ErrorState';
 import { LoadingState } from './LoadingState';
+import { ScrollContent } from './ScrollContent';
 
 interface PendingStateProps {
   loaded: LoadedValue<unknown>;
   loadingLabel: string;
 }
 
-/** Stands in for a value that is still loading or that failed to load. */
+/** Fills the screen for a value that is still loading or that failed to load. */
 export function PendingState({
   loaded,
   loadingLabel,
 }: PendingStateProps): ReactElement {
   return loaded.error ? (
-    <ErrorState error={loaded.error} onRetry={loaded.reloadValue} />
+    <ScrollContent>
+      <ErrorState error={loaded.error} onRetry={loaded.reloadValue} />
+    </ScrollContent>
   ) : (
     <LoadingState label={loadingLabel} />
   );

@@ -1,13 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '@app/hooks/useIsNarrowWindow';
 import { usePalette } from '@app/hooks/usePalette';
 import { METRICS } from '@app/theme';
 
 import { ControlText } from './ControlText';
 import { PressableView } from './PressableView';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 export interface SegmentedTab<Key> {
   key: Key;
@@ -17,8 +16,7 @@ export interface SegmentedTab<Key> {
 
 interface SegmentedTabsProps<Key> {
   tabs: readonly SegmentedTab<Key>[];
-  /** `null` selects no tab. */
-  selectedKey: Key | null;
+  selectedKey: Key;
   onSelect(key: Key): void;
 }
 
@@ -28,7 +26,7 @@ export function SegmentedTabs<Key extends string>({
   onSelect,
 }: SegmentedTabsProps<Key>): ReactElement {
   const palette = usePalette();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <View
       accessibilityRole="tablist"

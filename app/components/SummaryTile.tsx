@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '@app/data/formatting';
 import { usePalette } from '@app/hooks/usePalette';
@@ -11,7 +11,7 @@ import { Icon, type IconName } from './Icon';
 import { PressableView } from './PressableView';
 
 /** Longer numbers use a smaller font to fit the tile. */
-const MAX_LARGE_NUMBER = 99_999;
+const MAX_LARGE_NUMBER = 9_999;
 
 interface SummaryTileProps {
   icon: IconName;
@@ -46,7 +46,7 @@ export function SummaryTile({
           color={count === 0 ? 'secondaryText' : tone}
         />
         <ControlText
-          variant={count > MAX_LARGE_NUMBER ? 'headline' : 'largeTitle'}
+          variant={count > MAX_LARGE_NUMBER ? 'title' : 'largeTitle'}
           color={count === 0 ? 'secondaryText' : 'text'}
         >
           {formatNumber(count)}

@@ -1,7 +1,7 @@
-import { StyleSheet, Switch, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
 
-import { usePalette } from '@app/hooks/usePalette';
 import { FILL_COLORS, METRICS } from '@app/theme';
 
 import { AppText } from './AppText';
@@ -21,7 +21,6 @@ export function SwitchRow({
   isOn,
   onChange,
 }: SwitchRowProps): ReactElement {
-  const palette = usePalette();
   return (
     <View style={styles.row}>
       <PressableView
@@ -36,8 +35,7 @@ export function SwitchRow({
       <Switch
         accessibilityLabel={title}
         value={isOn}
-        thumbColor={palette.onFill}
-        trackColor={{ false: FILL_COLORS.gray, true: FILL_COLORS.green }}
+        color={FILL_COLORS.green}
         onValueChange={onChange}
       />
     </View>

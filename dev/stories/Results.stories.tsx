@@ -36,7 +36,7 @@ function createResultsStory(
       params: { sessionId: await createSession(device) },
     }),
     operateApp: async () => {
-      await waitForText('Back to home');
+      await waitForText(/^(Back to home|Retry)$/);
       await operateResults?.();
     },
   });

@@ -1,4 +1,3 @@
-import { hideToast } from '@app/components/ToastHost';
 import { ignoreCode } from '@app/features/scanner/scanThunks';
 
 import { createScannerStory } from './support/createScannerStory';
@@ -32,7 +31,7 @@ export const NothingScanned = createScannerStory({ scans: [] });
 export const Success = createScannerStory({
   operateApp: async ({ camera }) => {
     camera.showLabels(['5CG41Q2067']);
-    await waitForText(/Move on/);
+    await waitForText('Remaining 13');
   },
 });
 
@@ -100,7 +99,7 @@ export const Complete = createScannerStory({
   scans: LAPTOP_CODES.slice(1),
   operateApp: async ({ camera }) => {
     camera.showLabels(LAPTOP_CODES.slice(0, 1));
-    await waitForText(/Move on/);
+    await waitForText(/Tap Finish/);
   },
 });
 
@@ -113,16 +112,7 @@ export const CouldNotSave = createScannerStory({
   operateApp: async ({ storage }) => {
     storage.isFull = true;
     await submitTypedCode('5CG41Q2067');
-    await waitForText('Could not save');
-  },
-});
-
-export const Unsaved = createScannerStory({
-  operateApp: async ({ storage }) => {
-    storage.isFull = true;
-    await submitTypedCode('5CG41Q2067');
-    await waitForText('Could not save');
-    hideToast();
+    await waitForText(/Not saved/);
   },
 });
 

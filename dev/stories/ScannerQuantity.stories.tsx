@@ -26,7 +26,7 @@ export const Counting = createScannerStory({
   scans: INBOUND_SCANS.slice(0, -1),
   operateApp: async ({ camera }) => {
     camera.showLabels(['TAPE-48-CLR']);
-    await waitForText(/Move on/);
+    await waitForText(/^25 of 72/);
   },
 });
 

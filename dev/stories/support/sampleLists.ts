@@ -68,7 +68,7 @@ export const LONG_CODE =
   'LONG-CODE-0123456789-'.repeat(7).slice(0, MAX_CODE_LENGTH - 4) + '-END';
 /** The longest name, code and quantity that the app accepts. */
 export const EXTREMES: ListSample = {
-  name: 'Quarterly stock take of the northern warehouse, mezzanine and returns cage, part 2'.slice(
+  name: 'Quarterly stock take of the northern warehouse, mezzanine and returns cage no. 2'.slice(
     0,
     MAX_NAME_LENGTH,
   ),

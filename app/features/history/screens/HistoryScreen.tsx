@@ -29,13 +29,18 @@ function renderRow(row: HistoryRow): ReactElement {
   if (!('id' in row)) {
     return <CodeMatchRow match={row} />;
   }
-  const subtitle = joinDetails(
+  const statusText = joinDetails(
     formatTime(row.startedAt),
     row.mode === 'serial' ? 'Serial' : 'Quantity',
     row.status === 'finished' && 'Finished',
+  );
+  const referenceText = joinDetails(
     row.recountOf !== null && 'Recount',
     row.reference,
   );
+  const subtitle = referenceText
+    ? `${statusText}\n${referenceText}`
+    : statusText;
   return <SessionRow session={row} subtitle={subtitle} />;
 }
 

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components/AppText';
 import { ControlText } from '@app/components/ControlText';
@@ -50,11 +50,9 @@ export function ResumeBanner({
             {statusText}
           </AppText>
         </View>
-        <View
-          style={[styles.resumeLabel, { backgroundColor: palette.surface }]}
-        >
-          <Icon name="play" color="primary" />
-          <ControlText variant="headline" color="primary">
+        <View style={[styles.resumeLabel, { backgroundColor: palette.onFill }]}>
+          <Icon name="play" color="primaryOnWhite" />
+          <ControlText variant="headline" color="primaryOnWhite">
             Resume
           </ControlText>
         </View>

@@ -1,5 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@app/components/AppText';
 import { ControlText } from '@app/components/ControlText';
@@ -16,8 +16,11 @@ import { MAX_CONTROL_FONT_SCALE, METRICS } from '@app/theme';
 
 import { CATEGORY_APPEARANCES } from './categoryAppearances';
 
-const DIGIT_WIDTH = 10;
+const DIGIT_WIDTH = 11;
+const MIN_CODE_COLUMN_WIDTH = 140;
 const MIN_COLUMN_WIDTHS = [62, 62, 44];
+/** With large text, a long number shrinks to fit its column. */
+const NUMBER_PROPS = { adjustsFontSizeToFit: true, numberOfLines: 1 };
 
 function formatLineDetails(
   line: ResultLine,
@@ -44,45 +47,53 @@ export function SerialResultRow({ line }: { line: ResultLine }): ReactElement {
   );
 }
 
+interface TableLayout {
+  numberColumnWidths: number[];
+  /** Whether the numbers stand below the code, because both do not fit on one line. */
+  isStacked: boolean;
+}
+
+/** `maxNumberLength` is the length of the longest number in the table. */
+function useTableLayout(maxNumberLength: number): TableLayout {
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const numberScale = Math.min(fontScale, MAX_CONTROL_FONT_SCALE);
+  const numberColumnWidths = MIN_COLUMN_WIDTHS.map(
+    minWidth => Math.max(minWidth, maxNumberLength * DIGIT_WIDTH) * numberScale,
+  );
+  const codeColumnWidth = numberColumnWidths.reduce(
+    (rest, width) => rest - width,
+    windowWidth - 4 * METRICS.margin,
+  );
+  return {
+    numberColumnWidths,
+    isStacked: codeColumnWidth < MIN_CODE_COLUMN_WIDTH * fontScale,
+  };
+}
+
 interface TableRowProps {
-  /** The length of the longest number in the table, which sets the column widths. */
-  maxNumberLength: number;
+  layout: TableLayout;
   firstCell: ReactNode;
   numberCells: ReactElement[];
   accessibilityLabel?: string;
 }
 
-/** The number cells wrap below the first cell when both do not fit. */
 function TableRow({
-  maxNumberLength,
+  layout,
   firstCell,
   numberCells,
   accessibilityLabel,
 }: TableRowProps): ReactElement {
-  const fontScale = Math.min(
-    useWindowDimensions().fontScale,
-    MAX_CONTROL_FONT_SCALE,
-  );
   return (
     <View
       accessible
       accessibilityRole="summary"
       accessibilityLabel={accessibilityLabel}
-      style={styles.row}
+      style={[styles.row, !layout.isStacked && styles.singleLineRow]}
     >
-      <View style={styles.firstCell}>{firstCell}</View>
+      <View style={!layout.isStacked && styles.codeColumn}>{firstCell}</View>
       <View style={styles.numberCells}>
-        {MIN_COLUMN_WIDTHS.map((minWidth, index) => (
-          <View
-            key={index}
-            style={[
-              styles.numberCell,
-              {
-                width:
-                  Math.max(minWidth, maxNumberLength * DIGIT_WIDTH) * fontScale,
-              },
-            ]}
-          >
+        {layout.numberColumnWidths.map((width, index) => (
+          <View key={index} style={[styles.numberCell, { width }]}>
             {numberCells[index]}
           </View>
         ))}
@@ -96,6 +107,7 @@ export function QuantityHeadingRow({
 }: {
   maxNumberLength: number;
 }): ReactElement {
+  const layout = useTableLayout(maxNumberLength);
   const [codeHeading, ...numberHeadings] = [
     'Code',
     'Expected',
@@ -108,8 +120,8 @@ export function QuantityHeadingRow({
   ));
   return (
     <TableRow
-      maxNumberLength={maxNumberLength}
-      firstCell={codeHeading}
+      layout={layout}
+      firstCell={!layout.isStacked && codeHeading}
       numberCells={numberHeadings}
     />
   );
@@ -124,6 +136,7 @@ export function QuantityResultRow({
   line,
   maxNumberLength,
 }: QuantityResultRowProps): ReactElement {
+  const layout = useTableLayout(maxNumberLength);
   const details = formatLineDetails(line, false);
   const expectedText = formatNumber(line.expected);
   const countedText = formatNumber(line.counted);
@@ -131,7 +144,7 @@ export function QuantityResultRow({
   return (
     <TableRow
       accessibilityLabel={`${joinDetails(line.code, details)}: expected ${expectedText}, counted ${countedText}, difference ${differenceText}`}
-      maxNumberLength={maxNumberLength}
+      layout={layout}
       firstCell={
         <>
           <AppText variant="code">{line.code}</AppText>
@@ -143,9 +156,10 @@ export function QuantityResultRow({
         </>
       }
       numberCells={[
-        <ControlText>{expectedText}</ControlText>,
-        <ControlText>{countedText}</ControlText>,
+        <ControlText {...NUMBER_PROPS}>{expectedText}</ControlText>,
+        <ControlText {...NUMBER_PROPS}>{countedText}</ControlText>,
         <ControlText
+          {...NUMBER_PROPS}
           variant="headline"
           color={CATEGORY_APPEARANCES[line.category].tone}
         >
@@ -166,15 +180,9 @@ export function getMaxNumberLength(lines: readonly ResultLine[]): number {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    paddingHorizontal: METRICS.margin,
-    paddingVertical: 10,
-  },
-  firstCell: { flexBasis: 140, flexGrow: 1 },
-  numberCells: { flexDirection: 'row', maxWidth: '100%' },
+  row: { paddingHorizontal: METRICS.margin, paddingVertical: 10 },
+  singleLineRow: { alignItems: 'center', flexDirection: 'row' },
+  codeColumn: { flex: 1 },
+  numberCells: { flexDirection: 'row', justifyContent: 'flex-end' },
   numberCell: { alignItems: 'flex-end', flexShrink: 1 },
 });

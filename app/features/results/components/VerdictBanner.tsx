@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components/AppText';
 import { Icon } from '@app/components/Icon';
@@ -7,6 +7,7 @@ import { formatDayAndTime } from '@app/data/dates';
 import { formatCount, formatNumber, joinDetails } from '@app/data/formatting';
 import { countDiscrepancies } from '@app/data/scanning/results';
 import type { FinishedSession } from '@app/data/session';
+import { useIsNarrowWindow } from '@app/hooks/useIsNarrowWindow';
 import { FILL_COLORS, METRICS } from '@app/theme';
 
 function formatOutcome({
@@ -35,6 +36,8 @@ export function VerdictBanner({
 }): ReactElement {
   const { rejectedLineCount, categoryCounts } = session;
   const isPass = session.verdict === 'pass';
+  const isNarrow = useIsNarrowWindow();
+  const icon = isPass ? 'check-circle' : 'close-circle';
   const details = [
     joinDetails(formatOutcome(session), formatDayAndTime(session.finishedAt)),
     rejectedLineCount > 0 &&
@@ -51,15 +54,18 @@ export function VerdictBanner({
         { backgroundColor: FILL_COLORS[isPass ? 'success' : 'error'] },
       ]}
     >
-      <Icon
-        name={isPass ? 'check-circle' : 'close-circle'}
-        size={46}
-        color="onFill"
-      />
+      {!isNarrow && <Icon name={icon} size={46} color="onFill" />}
       <View style={styles.texts}>
-        <AppText accessibilityRole="header" variant="largeTitle" color="onFill">
-          {isPass ? 'PASS' : 'FAIL'}
-        </AppText>
+        <View style={styles.verdict}>
+          {isNarrow && <Icon name={icon} size={28} color="onFill" />}
+          <AppText
+            accessibilityRole="header"
+            variant="largeTitle"
+            color="onFill"
+          >
+            {isPass ? 'PASS' : 'FAIL'}
+          </AppText>
+        </View>
         {details.map(detail => (
           <AppText key={detail} variant="callout" color="onFill">
             {detail}
@@ -80,4 +86,5 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
   },
   texts: { flex: 1 },
+  verdict: { alignItems: 'center', flexDirection: 'row', gap: METRICS.gap },
 });

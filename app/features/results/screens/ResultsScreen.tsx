@@ -10,14 +10,17 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@app/components/ActionButton';
 import { ButtonRow } from '@app/components/ButtonRow';
 import { EmptyState } from '@app/components/EmptyState';
+import { ErrorState } from '@app/components/ErrorState';
 import { GroupedList } from '@app/components/GroupedList';
 import { IconButton } from '@app/components/IconButton';
-import { PendingState } from '@app/components/PendingState';
+import { LoadingState } from '@app/components/LoadingState';
 import { ScreenLayout } from '@app/components/ScreenLayout';
+import { ScrollContent } from '@app/components/ScrollContent';
 import { SearchField } from '@app/components/SearchField';
 import { CATEGORIES_BY_MODE } from '@app/data/scanning/results';
 import type { FinishedSession, ResultCategory } from '@app/data/session';
 import { selectSessionById } from '@app/features/history/slice';
+import { useIsNarrowWindow } from '@app/hooks/useIsNarrowWindow';
 import { useLoadedValue } from '@app/hooks/useLoadedValue';
 import { type ScreenProps, useAppNavigation } from '@app/navigation/routes';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
@@ -60,6 +63,7 @@ function SessionResults({
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { showShareMenu, showMoreMenu } = useResultsActions(session);
+  const isNarrow = useIsNarrowWindow();
   const [category, setCategory] = useState(() => getInitialCategory(session));
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
@@ -95,16 +99,32 @@ function SessionResults({
     );
   }
 
+  const moreButton = (
+    <IconButton
+      icon="dots-horizontal-circle-outline"
+      label="More actions"
+      onPress={showMoreMenu}
+    />
+  );
+  if (loadedLines.error) {
+    return (
+      <ScreenLayout
+        title={session.checklistSnapshotName}
+        headerRight={moreButton}
+      >
+        <ScrollContent>
+          <ErrorState
+            error={loadedLines.error}
+            onRetry={loadedLines.reloadValue}
+          />
+        </ScrollContent>
+      </ScreenLayout>
+    );
+  }
   return (
     <ScreenLayout
       title={session.checklistSnapshotName}
-      headerRight={
-        <IconButton
-          icon="dots-horizontal-circle-outline"
-          label="More actions"
-          onPress={showMoreMenu}
-        />
-      }
+      headerRight={moreButton}
       footer={
         <ButtonRow>
           <ActionButton
@@ -114,7 +134,7 @@ function SessionResults({
           />
           <ActionButton
             label="Share report"
-            icon="export-variant"
+            icon={isNarrow ? undefined : 'export-variant'}
             onPress={showShareMenu}
           />
         </ButtonRow>
@@ -139,12 +159,7 @@ function SessionResults({
               value={query}
               onChangeText={setQuery}
             />
-            {!lines && (
-              <PendingState
-                loaded={loadedLines}
-                loadingLabel="Loading the lines…"
-              />
-            )}
+            {!lines && <LoadingState label="Loading the lines…" />}
             {lines &&
               !isSearching &&
               session.categoryCounts[category] === 0 && (

@@ -48,7 +48,7 @@ export function SessionNoteScreen({
     >
       <ScrollContent>
         <ListSection
-          footnote={`The note appears in the report. ${formatNumber(note.length)} of ${formatNumber(MAX_NOTE_LENGTH)} characters.`}
+          footnote={`Appears in the report · ${formatNumber(note.length)} / ${formatNumber(MAX_NOTE_LENGTH)}`}
         >
           <TextFieldRow
             autoFocus

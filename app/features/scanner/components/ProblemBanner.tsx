@@ -1,12 +1,12 @@
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { ControlText } from '@app/components/ControlText';
 import { Icon } from '@app/components/Icon';
 import { shortenMiddle } from '@app/data/formatting';
+import { useIsNarrowWindow } from '@app/hooks/useIsNarrowWindow';
 import { FILL_COLORS, METRICS } from '@app/theme';
 
-const NARROW_WINDOW_WIDTH = 360;
 const MAX_CODE_LENGTH = 22;
 
 export interface ProblemText {
@@ -25,7 +25,7 @@ export function ProblemBanner({
   detail,
   onDismiss,
 }: ProblemBannerProps): ReactElement {
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <Pressable
       accessibilityRole="button"
@@ -50,9 +50,11 @@ export function ProblemBanner({
       </View>
       <View style={styles.dismissHint}>
         <Icon name="close" size={20} color="onFill" />
-        <ControlText variant="badge" color="onFill">
-          Dismiss
-        </ControlText>
+        {!isNarrow && (
+          <ControlText variant="badge" color="onFill">
+            Dismiss
+          </ControlText>
+        )}
       </View>
     </Pressable>
   );

@@ -11,6 +11,7 @@ import type { Session } from '@app/data/session';
 import { useSessionActions } from '@app/features/history/hooks/useSessionActions';
 import { selectSessionInProgress } from '@app/features/history/slice';
 import { useIsKeyboardVisible } from '@app/hooks/useIsKeyboardVisible';
+import { usePalette } from '@app/hooks/usePalette';
 import { useAppNavigation } from '@app/navigation/routes';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { METRICS } from '@app/theme';
@@ -44,6 +45,7 @@ const SESSION_ERRORS = {
 function ActiveScanner({ session }: { session: Session }): ReactElement {
   const { mode, checklistSnapshotName } = session;
   const dispatch = useAppDispatch();
+  const palette = usePalette();
   const isKeyboardVisible = useIsKeyboardVisible();
   const [isTyping, setIsTyping] = useState(false);
   const [keypadRow, setKeypadRow] = useState<ScanRow | null>(null);
@@ -72,7 +74,7 @@ function ActiveScanner({ session }: { session: Session }): ReactElement {
           <ScanTabs />
         </>
       )}
-      <View style={styles.list}>
+      <View style={[styles.list, { borderColor: palette.separator }]}>
         <ScanList mode={mode} onEditQuantity={setKeypadRow} />
       </View>
       <View style={isKeyboardVisible && styles.aboveKeyboard}>
@@ -150,6 +152,6 @@ export function ScannerScreen(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
+  list: { borderBottomWidth: StyleSheet.hairlineWidth, flex: 1 },
   aboveKeyboard: { paddingBottom: METRICS.gap },
 });

@@ -23,8 +23,8 @@ import { useScanAppender } from '../../hooks/useScanAppender';
 import { EntryRow } from '../EntryRow';
 
 const INSTRUCTIONS: Record<Mode, string> = {
-  serial: 'Each label that you scan becomes a line of the list.',
-  quantity: 'Each label that you scan adds one unit to the list.',
+  serial: 'Each label becomes a line of the list.',
+  quantity: 'Each label adds one unit to the list.',
 };
 
 interface AddByScanningProps {

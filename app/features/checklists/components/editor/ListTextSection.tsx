@@ -32,6 +32,9 @@ function formatLiveCount(
   mode: Mode,
   { entries, unitCount, rejectedLines }: ParsedChecklist,
 ): string {
+  if (entries.length + rejectedLines.length === 0) {
+    return 'One entry on each line · 0 entries';
+  }
   const entryText = formatCount(entries.length, 'entry', 'entries');
   return joinDetails(
     mode === 'quantity'
@@ -90,7 +93,7 @@ export function ListTextSection({
           isCode
           multiline
           accessibilityLabel={title}
-          placeholder={FORMAT_EXAMPLES[mode]}
+          placeholder={`For example:\n${FORMAT_EXAMPLES[mode]}`}
           style={styles.input}
           value={pages[pageIndex]}
           {...VERBATIM_INPUT_PROPS}
@@ -101,9 +104,7 @@ export function ListTextSection({
           onBlur={() => onFocusChange(false)}
         />
       </View>
-      <SectionFootnote
-        text={joinDetails('One entry on each line', liveCount ?? 'counting…')}
-      />
+      <SectionFootnote text={liveCount ?? 'Counting the entries…'} />
     </View>
   );
 }
