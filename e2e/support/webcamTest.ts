@@ -1,18 +1,17 @@
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
-import { test } from '@playwright/test';
-
 import { getLaunchOptions } from '../../dev/automation/chromium';
 import { type VideoScene, writeBarcodeVideo } from './barcodeVideo';
 import { OUTPUT_DIRECTORY } from './environment';
+import { test } from './test';
 
 const VIDEO_PATH = path.resolve(OUTPUT_DIRECTORY, `webcam-${process.pid}.y4m`);
 
 interface WebcamFixtures {
   /**
-   * Sets what the fake webcam films. Call it before opening the page. The video
-   * starts when the camera opens and then loops, so end it with a long empty scene.
+   * Sets what the fake webcam films. Call it before the camera opens. The video
+   * starts with the camera and then loops, so end it with a long empty scene.
    */
   setWebcamVideo(scenes: VideoScene[]): Promise<void>;
 }
