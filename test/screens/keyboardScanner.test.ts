@@ -4,7 +4,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTime,
   expectFeedback,
-  expectNoText,
   expectText,
   getScanRows,
   launchScanner,
@@ -85,7 +84,8 @@ test('a code without Enter is reported', async () => {
   await sendKeystrokes('A1');
   await advanceTime(IDLE_DURATION_MS);
 
-  expectText(/Set the scanner to send Enter/);
+  expectText('Not counted: no Enter key');
+  expectFeedback(services, { success: 0, problem: 1 });
 });
 
 test('a code without Enter is not joined with a later scan', async () => {
@@ -113,13 +113,24 @@ test('the field leaves the focus to the quantity field', async () => {
   expect(await loseFocusTo('Quantity')).toEqual({ isFocusRequested: false });
 });
 
-test('the Finish confirmation does not promise a pass after a wrong scan', async () => {
+test('the field takes the focus back when the keypad closes', async () => {
+  await sendKeystrokes('A1\n');
+  await pressButton('Change quantity, now 1');
+  await loseFocusTo('Quantity');
+
+  await pressButton('Cancel');
+
+  expectText('Ready for the scanner');
+  expect(TextInput.prototype.focus).toHaveBeenCalled();
+});
+
+test('the Finish confirmation follows a scan that arrives while it is open', async () => {
   await sendKeystrokes('A1\nA2\n'.repeat(5));
   await pressButton('Finish');
 
   await sendKeystrokes('Q9\n');
 
-  expectNoText(/the result will be PASS/);
+  expectText('1 scan is flagged, so the result will be FAIL.');
 });
 
 test('the input mode survives a relaunch', async () => {

@@ -21,3 +21,11 @@ export async function runEvent(emitEvent: () => void) {
   await act(async () => emitEvent());
   await waitForIdle();
 }
+
+/** Advances `performance.now` by `durationMs` without running a timer, as blocking code does. */
+export function stallThread(durationMs: number) {
+  const getTimestamp = performance.now.bind(performance);
+  jest
+    .spyOn(performance, 'now')
+    .mockImplementation(() => getTimestamp() + durationMs);
+}
