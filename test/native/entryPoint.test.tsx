@@ -6,14 +6,10 @@ const mockServices = {};
 jest.mock('react-native-get-random-values', () => {
   mockLoadedModules.push('polyfill');
 });
-jest.mock(
-  '@app/App',
-  () => {
-    mockLoadedModules.push('app');
-    return { App: () => null };
-  },
-  { virtual: true },
-);
+jest.mock('@app/App', () => {
+  mockLoadedModules.push('app');
+  return { App: () => null };
+});
 jest.mock('@app/modules/native/createNativeServices', () => {
   mockLoadedModules.push('services');
   return { createNativeServices: () => mockServices };
