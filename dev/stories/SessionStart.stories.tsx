@@ -3,6 +3,7 @@ import {
   type StoryRoute,
 } from './support/createScreenStory';
 import {
+  fillField,
   pressButton,
   pressMenuItem,
   waitForText,
@@ -35,6 +36,12 @@ export const Serial = createScreenStory({
 export const RejectedLines = createScreenStory({
   setUpDevice: openCheckedList,
   operateApp: () => waitForText('Start scanning'),
+});
+
+export const WithKeyboard = createScreenStory({
+  hasKeyboard: true,
+  setUpDevice: device => openList(device, LAPTOPS),
+  operateApp: () => fillField('Reference', 'Truck 12'),
 });
 
 export const LongName = createScreenStory({

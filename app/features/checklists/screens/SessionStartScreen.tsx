@@ -4,53 +4,28 @@ import { ActionButton } from '@app/components/ActionButton';
 import { IconButton } from '@app/components/IconButton';
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
-import { MODE_TONES, ModeTile } from '@app/components/ModeTile';
-import { NoticeRow } from '@app/components/NoticeRow';
-import { ScreenHeading } from '@app/components/ScreenHeading';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
 import { StatusBadge } from '@app/components/StatusBadge';
-import { SummaryTile, SummaryTileGrid } from '@app/components/SummaryTile';
 import { TextFieldRow } from '@app/components/TextFieldRow';
 import type { Checklist } from '@app/data/checklist';
-import { formatCount, MODE_NAMES } from '@app/data/formatting';
 import { MAX_NAME_LENGTH } from '@app/data/limits';
 import { useSessionActions } from '@app/features/history/hooks/useSessionActions';
 import { selectSessions } from '@app/features/history/slice';
 import { useSessionLauncher } from '@app/features/scanner/hooks/useSessionLauncher';
 import { startSession } from '@app/features/scanner/sessionThunks';
 import { selectSettings } from '@app/features/settings/slice';
+import { useIsKeyboardVisible } from '@app/hooks/useIsKeyboardVisible';
 import { type ScreenProps, useAppNavigation } from '@app/navigation/routes';
 import { useAppSelector } from '@app/redux/hooks';
 
+import { ChecklistSummary } from '../components/ChecklistSummary';
 import { useChecklistActions } from '../hooks/useChecklistActions';
 import { selectChecklistById } from '../slice';
 
-function ExpectedTotals({ checklist }: { checklist: Checklist }): ReactElement {
-  const tone = MODE_TONES[checklist.mode];
-  const isSerial = checklist.mode === 'serial';
-  return (
-    <SummaryTileGrid>
-      <SummaryTile
-        icon="format-list-bulleted"
-        tone={tone}
-        label={isSerial ? 'Serial numbers expected' : 'Codes'}
-        count={checklist.entryCount}
-      />
-      {!isSerial && (
-        <SummaryTile
-          icon="cube-outline"
-          tone={tone}
-          label="Units expected"
-          count={checklist.unitCount}
-        />
-      )}
-    </SummaryTileGrid>
-  );
-}
-
 function SessionStart({ checklist }: { checklist: Checklist }): ReactElement {
-  const { id: checklistId, mode, rejectedLineCount } = checklist;
+  const checklistId = checklist.id;
+  const isKeyboardVisible = useIsKeyboardVisible();
   const navigation = useAppNavigation();
   const launchSession = useSessionLauncher();
   const { editChecklist, showChecklistMenu } = useChecklistActions();
@@ -92,19 +67,8 @@ function SessionStart({ checklist }: { checklist: Checklist }): ReactElement {
       }
     >
       <ScrollContent>
-        <ScreenHeading
-          picture={<ModeTile mode={mode} size={68} />}
-          title={checklist.name}
-          subtitle={MODE_NAMES[mode]}
-        />
-        <ExpectedTotals checklist={checklist} />
-        {rejectedLineCount > 0 && (
-          <ListSection>
-            <NoticeRow
-              text={`${formatCount(rejectedLineCount, 'rejected line is', 'rejected lines are')} not in this check`}
-            />
-          </ListSection>
-        )}
+        {/* Hidden while typing, so that both fields fit above the keyboard. */}
+        {!isKeyboardVisible && <ChecklistSummary checklist={checklist} />}
         <ListSection title="For the report (optional)">
           <TextFieldRow
             label="Reference"

@@ -20,6 +20,7 @@ import { SearchField } from '@app/components/SearchField';
 import { CATEGORIES_BY_MODE } from '@app/data/scanning/results';
 import type { FinishedSession, ResultCategory } from '@app/data/session';
 import { selectSessionById } from '@app/features/history/slice';
+import { useIsKeyboardVisible } from '@app/hooks/useIsKeyboardVisible';
 import { useIsNarrowWindow } from '@app/hooks/useIsNarrowWindow';
 import { useLoadedValue } from '@app/hooks/useLoadedValue';
 import { type ScreenProps, useAppNavigation } from '@app/navigation/routes';
@@ -63,6 +64,7 @@ function SessionResults({
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { showShareMenu, showMoreMenu } = useResultsActions(session);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isNarrow = useIsNarrowWindow();
   const [category, setCategory] = useState(() => getInitialCategory(session));
   const [query, setQuery] = useState('');
@@ -147,7 +149,7 @@ function SessionResults({
         header={
           <View style={styles.header}>
             {/* Hidden during a search, so that the matches fit above the keyboard. */}
-            {!isSearching && (
+            {!isSearching && !isKeyboardVisible && (
               <ResultsSummary
                 session={session}
                 selectedCategory={category}
