@@ -89,6 +89,13 @@ module.exports = {
       files: ['app/**'],
       excludedFiles: NON_RELEASE_FILES,
       rules: {
+        // The type definitions declare these globals, but Hermes lacks them.
+        'no-restricted-globals': [
+          'error',
+          'crypto',
+          'structuredClone',
+          'TextDecoder',
+        ],
         'import/no-cycle': ['error', { ignoreExternal: true }],
         'import/no-restricted-paths': [
           'error',
