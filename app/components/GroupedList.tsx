@@ -3,11 +3,14 @@ import {
   type ReactNode,
   useDeferredValue,
   useMemo,
+  useRef,
   useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 
+import { useIsKeyboardVisible } from '@app/hooks/useIsKeyboardVisible';
+import { useOnChange } from '@app/hooks/useOnChange';
 import { METRICS } from '@app/theme';
 
 import { GroupedCell } from './GroupedCell';
@@ -28,6 +31,8 @@ interface GroupedListProps<Row> {
   header?: ReactElement;
   footer?: ReactElement;
   emptyState?: ReactElement;
+  /** The list scrolls to its top when this changes, as for a new search query. */
+  scrollResetKey?: string;
   getRowKey(row: Row): string;
   renderRow(row: Row, index: number, sectionKey: string): ReactElement;
   onEndReached?(): void;
@@ -67,6 +72,7 @@ export function GroupedList<Row>({
   header,
   footer,
   emptyState,
+  scrollResetKey,
   getRowKey,
   renderRow,
   onEndReached,
@@ -80,6 +86,12 @@ export function GroupedList<Row>({
     [sections, itemLimit],
   );
   const isTruncated = items.length === itemLimit;
+
+  const list = useRef<FlashListRef<ListItem<Row>>>(null);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  useOnChange(scrollResetKey, () =>
+    list.current?.scrollToOffset({ offset: 0, animated: false }),
+  );
 
   function loadMoreItems(): void {
     if (isTruncated) {
@@ -113,6 +125,7 @@ export function GroupedList<Row>({
 
   return (
     <FlashList
+      ref={list}
       data={items}
       renderItem={renderItem}
       keyExtractor={item =>
@@ -125,7 +138,8 @@ export function GroupedList<Row>({
       ListFooterComponent={isTruncated ? null : footer}
       ListEmptyComponent={isTruncated ? null : emptyState}
       contentContainerStyle={styles.content}
-      keyboardDismissMode="on-drag"
+      // Dragging must not blur a keyboard scanner's field.
+      keyboardDismissMode={isKeyboardVisible ? 'on-drag' : 'none'}
       keyboardShouldPersistTaps="handled"
       // A row that is added at the top must become visible.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -75,6 +75,7 @@ export function ListEntriesScreen({
     >
       <GroupedList
         sections={sections}
+        scrollResetKey={deferredQuery}
         getRowKey={entry => entry.code}
         renderRow={entry => <EntryRow entry={entry} mode={checklist.mode} />}
         emptyState={

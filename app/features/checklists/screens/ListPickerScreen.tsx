@@ -123,6 +123,7 @@ export function ListPickerScreen({
               rows: matchingChecklists,
             },
           ]}
+          scrollResetKey={query}
           getRowKey={checklist => checklist.id}
           renderRow={renderRow}
           footer={

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { ListRow } from '@app/components/ListRow';
 import { StatusBadge } from '@app/components/StatusBadge';
@@ -11,7 +11,7 @@ import { selectSessionById } from '../slice';
 import type { CodeMatch } from '../thunks';
 
 /** Shows in which check a code was scanned, and when. */
-export function CodeMatchRow({
+function CodeMatchRowView({
   match,
 }: {
   match: CodeMatch;
@@ -38,3 +38,6 @@ export function CodeMatchRow({
     />
   );
 }
+
+/** Memoized, so that the progress of a search does not render it again. */
+export const CodeMatchRow = memo(CodeMatchRowView);

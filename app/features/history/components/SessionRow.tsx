@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { ModeTile } from '@app/components/ModeTile';
 import { useOverlays } from '@app/components/overlays/useOverlays';
@@ -13,10 +13,7 @@ interface SessionRowProps {
   subtitle: string;
 }
 
-export function SessionRow({
-  session,
-  subtitle,
-}: SessionRowProps): ReactElement {
+function SessionRowView({ session, subtitle }: SessionRowProps): ReactElement {
   const { showActionMenu } = useOverlays();
   const { openSession, confirmSessionDeletion } = useSessionActions();
   const confirmDeletion = (): void => confirmSessionDeletion(session);
@@ -46,3 +43,6 @@ export function SessionRow({
     />
   );
 }
+
+/** Memoized, so that the progress of a search does not render it again. */
+export const SessionRow = memo(SessionRowView);

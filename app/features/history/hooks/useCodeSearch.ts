@@ -53,7 +53,10 @@ export function useCodeSearch(query: string): CodeSearchControls {
         setSearch(current => ({
           ...current,
           ...changes,
-          matches: [...matches],
+          matches:
+            current.matches.length === matches.length
+              ? current.matches
+              : [...matches],
         }));
       }
     }

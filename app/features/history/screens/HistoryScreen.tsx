@@ -108,6 +108,7 @@ export function HistoryScreen(): ReactElement {
     >
       <GroupedList<HistoryRow>
         sections={sections}
+        scrollResetKey={query}
         getRowKey={getRowKey}
         renderRow={renderRow}
         footer={

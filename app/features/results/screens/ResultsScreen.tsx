@@ -144,6 +144,7 @@ function SessionResults({
     >
       <GroupedList
         sections={sections}
+        scrollResetKey={deferredQuery}
         getRowKey={row => (row === 'headings' ? row : `line:${row.code}`)}
         renderRow={renderRow}
         header={

@@ -7,7 +7,7 @@ import { shortenMiddle } from '@app/data/formatting';
 import { useIsNarrowWindow } from '@app/hooks/useIsNarrowWindow';
 import { FILL_COLORS, METRICS } from '@app/theme';
 
-const MAX_CODE_LENGTH = 22;
+const MAX_VISIBLE_CODE_LENGTH = 22;
 
 export interface ProblemText {
   title: string;
@@ -40,7 +40,7 @@ export function ProblemBanner({
           {title}
         </ControlText>
         <ControlText variant="code" color="onFill">
-          {shortenMiddle(code, MAX_CODE_LENGTH)}
+          {shortenMiddle(code, MAX_VISIBLE_CODE_LENGTH)}
         </ControlText>
         {detail !== undefined && (
           <ControlText variant="caption" color="onFill" numberOfLines={2}>

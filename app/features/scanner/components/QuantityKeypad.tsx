@@ -38,7 +38,7 @@ const KEYS = [
   DELETE_KEY,
 ];
 const MAX_EXPRESSION_LENGTH = 14;
-const MAX_CODE_LENGTH = 26;
+const MAX_VISIBLE_CODE_LENGTH = 26;
 
 interface QuantityKeypadProps {
   row: ScanRow;
@@ -86,7 +86,7 @@ export function QuantityKeypad({
     >
       <View>
         <ControlText variant="code" style={styles.centered}>
-          {shortenMiddle(row.code, MAX_CODE_LENGTH)}
+          {shortenMiddle(row.code, MAX_VISIBLE_CODE_LENGTH)}
         </ControlText>
         <ControlText
           variant="detail"

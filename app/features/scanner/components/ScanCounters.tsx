@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ControlText } from '@app/components/ControlText';
 import { Icon } from '@app/components/Icon';
@@ -7,12 +7,13 @@ import { ProgressBar } from '@app/components/ProgressBar';
 import type { Mode } from '@app/data/checklist';
 import { formatNumber } from '@app/data/formatting';
 import { getCompletedFraction, isCheckComplete } from '@app/data/scanTotals';
+import { useIsNarrowWindow } from '@app/hooks/useIsNarrowWindow';
 import { useAppSelector } from '@app/redux/hooks';
 import { METRICS } from '@app/theme';
 
 import { useCameraLayout } from './camera/useCameraLayout';
 
-/** From this many units on, the two counters use a smaller font to stay on one line. */
+/** From this many units on, the two counters use a smaller font or shorter labels to stay on one line. */
 const COMPACT_UNIT_COUNT = 1000;
 
 interface CounterProps {
@@ -48,6 +49,13 @@ export function ScanCounters({ mode }: { mode: Mode }): ReactElement {
   const isCompact =
     isShortWindow ||
     (mode === 'quantity' && scannedUnitCount >= COMPACT_UNIT_COUNT);
+  const hasShortLabels =
+    useIsNarrowWindow() && scannedUnitCount >= COMPACT_UNIT_COUNT;
+
+  function formatLabel(adjective: string, noun: string, count: number): string {
+    const nounText = count === 1 ? noun : `${noun}s`;
+    return hasShortLabels ? nounText : `${adjective} ${nounText}`;
+  }
 
   return (
     <View style={styles.container}>
@@ -62,14 +70,12 @@ export function ScanCounters({ mode }: { mode: Mode }): ReactElement {
           <>
             <Counter
               count={scannedUnitCount}
-              label={scannedUnitCount === 1 ? 'scanned unit' : 'scanned units'}
+              label={formatLabel('scanned', 'unit', scannedUnitCount)}
               isCompact={isCompact}
             />
             <Counter
               count={distinctCodeCount}
-              label={
-                distinctCodeCount === 1 ? 'distinct code' : 'distinct codes'
-              }
+              label={formatLabel('distinct', 'code', distinctCodeCount)}
               isCompact={isCompact}
             />
           </>

@@ -8,12 +8,15 @@ import { PressableView } from '@app/components/PressableView';
 import { BADGE_APPEARANCES, StatusBadge } from '@app/components/StatusBadge';
 import type { Mode } from '@app/data/checklist';
 import { formatTimeWithSeconds } from '@app/data/dates';
-import { formatNumber, joinDetails } from '@app/data/formatting';
+import { formatNumber, joinDetails, shortenMiddle } from '@app/data/formatting';
 import type { ScanRow } from '@app/data/scanning/rows';
 import { usePalette } from '@app/hooks/usePalette';
 import { METRICS } from '@app/theme';
 
 import { formatProgress } from './scanMessages';
+
+/** The row's action menu shows a longer code in full. */
+const MAX_VISIBLE_CODE_LENGTH = 32;
 
 interface ScanEventRowProps {
   row: ScanRow;
@@ -53,7 +56,9 @@ function ScanEventRowView({
         onPress={() => onPress(row)}
       >
         <View style={styles.texts}>
-          <AppText variant="code">{row.code}</AppText>
+          <AppText variant="code">
+            {shortenMiddle(row.code, MAX_VISIBLE_CODE_LENGTH)}
+          </AppText>
           <AppText variant="detail" color="secondaryText" numberOfLines={2}>
             {details}
           </AppText>

@@ -68,12 +68,12 @@ export function ScanList({
 }: ScanListProps): ReactElement {
   const dispatch = useAppDispatch();
   const tab = useAppSelector(state => state.scanner.tab);
-  const hasQuery = useAppSelector(state => state.scanner.query.trim() !== '');
+  const query = useAppSelector(state => state.scanner.query.trim());
   const scanRows = useAppSelector(state => state.scanner.scanRows);
   const remainingRows = useAppSelector(state => state.scanner.remainingRows);
   const showRowActions = useScanRowActions(mode, onEditQuantity);
   const listProps = {
-    emptyState: <EmptyState {...EMPTY_TEXTS[hasQuery ? 'search' : tab]} />,
+    emptyState: <EmptyState {...EMPTY_TEXTS[query === '' ? tab : 'search']} />,
     onEndReached: () => dispatch(loadMoreScanRows()),
   };
 
@@ -82,6 +82,7 @@ export function ScanList({
       <GroupedList
         key={tab}
         sections={[{ key: tab, rows: remainingRows }]}
+        scrollResetKey={query}
         getRowKey={row => row.code}
         renderRow={row => <RemainingEntryRow row={row} mode={mode} />}
         {...listProps}
@@ -92,6 +93,8 @@ export function ScanList({
     <GroupedList
       key={tab}
       sections={[{ key: tab, rows: scanRows }]}
+      // A new scan must come into view.
+      scrollResetKey={`${query}:${scanRows[0]?.index}`}
       getRowKey={row => String(row.index)}
       renderRow={(row, index) => (
         <ScanEventRow

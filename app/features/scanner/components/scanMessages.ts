@@ -8,7 +8,8 @@ import { isCheckComplete } from '@app/data/scanTotals';
 import type { ScanProblem } from '../slice';
 import type { ProblemText } from './ProblemBanner';
 
-const MAX_INLINE_CODE_LENGTH = 20;
+const MAX_INLINE_CODE_LENGTH = 14;
+const MAX_INLINE_DESCRIPTION_LENGTH = 36;
 
 export const HELD_LABEL_HINT = 'Counted. Move on to the next label.';
 
@@ -58,7 +59,8 @@ export function formatProblem(problem: ScanProblem): ProblemText {
     code: row.code,
     detail: nearMatch
       ? `List has ${shortenMiddle(nearMatch.code, MAX_INLINE_CODE_LENGTH)}: ${NEAR_MATCH_DIFFERENCES[nearMatch.difference]}`
-      : row.description,
+      : row.description &&
+        shortenMiddle(row.description, MAX_INLINE_DESCRIPTION_LENGTH),
   };
 }
 

@@ -12,7 +12,7 @@ import { SummaryTile, SummaryTileGrid } from '@app/components/SummaryTile';
 import { TextButton } from '@app/components/TextButton';
 import { showToast } from '@app/components/ToastHost';
 import type { Mode } from '@app/data/checklist';
-import { formatCount } from '@app/data/formatting';
+import { formatCount, MODE_NAMES } from '@app/data/formatting';
 import { parseChecklist } from '@app/data/lists/parseChecklist';
 import type { ParsedChecklist } from '@app/data/lists/parseResult';
 import { useLoadedValue } from '@app/hooks/useLoadedValue';
@@ -133,6 +133,12 @@ export function ChecklistPreview({
             {parsed.error !== null && (
               <ListSection>
                 <NoticeRow tone="error" text={parsed.error} />
+                {mode === 'quantity' &&
+                  parsed.availableColumns.length === 0 && (
+                    <NoticeRow
+                      text={`If these are serial numbers, go back and choose ${MODE_NAMES.serial}.`}
+                    />
+                  )}
               </ListSection>
             )}
           </View>
