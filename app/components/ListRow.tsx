@@ -1,16 +1,20 @@
+import type { ReactElement, ReactNode } from 'react';
 import {
   type AccessibilityProps,
   Pressable,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
-import type { ReactElement, ReactNode } from 'react';
 
 import { usePalette } from '@app/hooks/usePalette';
 import { type ColorName, METRICS } from '@app/theme';
 
 import { AppText, type AppTextProps } from './AppText';
 import { Icon } from './Icon';
+
+/** The least width that a title with a subtitle keeps beside a trailing element. */
+const MIN_TITLE_WIDTH = 132;
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -43,6 +47,7 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {leading}
@@ -50,7 +55,9 @@ export function ListRow({
         <View
           style={[
             styles.titles,
-            subtitle !== undefined && styles.titlesWithSubtitle,
+            subtitle !== undefined && {
+              flexBasis: MIN_TITLE_WIDTH * fontScale,
+            },
           ]}
         >
           <AppText variant={titleVariant} color={titleColor}>
@@ -119,7 +126,6 @@ const styles = StyleSheet.create({
     rowGap: 4,
   },
   titles: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
-  titlesWithSubtitle: { flexBasis: 132 },
   value: { flexShrink: 1, maxWidth: '100%' },
   chevron: { marginLeft: -10, marginRight: -6, opacity: 0.6 },
 });

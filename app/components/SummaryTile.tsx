@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatNumber } from '@app/data/formatting';
 import { usePalette } from '@app/hooks/usePalette';
-import { METRICS, type Tone } from '@app/theme';
+import { MAX_FONT_SCALE, METRICS, type Tone } from '@app/theme';
 
 import { AppText } from './AppText';
 import { ControlText } from './ControlText';
@@ -12,6 +12,8 @@ import { PressableView } from './PressableView';
 
 /** Longer numbers use a smaller font to fit the tile. */
 const MAX_LARGE_NUMBER = 9_999;
+/** It grows with the font scale, so that large text gets one column. */
+const MIN_TILE_WIDTH = 110;
 
 interface SummaryTileProps {
   icon: IconName;
@@ -30,13 +32,20 @@ export function SummaryTile({
   onPress,
 }: SummaryTileProps): ReactElement {
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const Container = onPress ? PressableView : View;
   return (
     <Container
       accessible
       accessibilityRole={onPress ? 'button' : 'summary'}
       accessibilityLabel={`${label}: ${formatNumber(count)}`}
-      style={[styles.tile, { backgroundColor: palette.surface }]}
+      style={[
+        styles.tile,
+        {
+          backgroundColor: palette.surface,
+          minWidth: MIN_TILE_WIDTH * Math.min(fontScale, MAX_FONT_SCALE),
+        },
+      ]}
       onPress={onPress}
     >
       <View style={styles.topRow}>

@@ -1,7 +1,13 @@
 import { useWindowDimensions } from 'react-native';
 
+import { MAX_CONTROL_FONT_SCALE } from '@app/theme';
+
 const NARROW_WINDOW_WIDTH = 360;
 
+/** Returns whether controls are short of room, through a small screen or large text. */
 export function useIsNarrowWindow(): boolean {
-  return useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  return (
+    width / Math.min(fontScale, MAX_CONTROL_FONT_SCALE) < NARROW_WINDOW_WIDTH
+  );
 }

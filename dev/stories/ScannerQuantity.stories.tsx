@@ -17,7 +17,7 @@ export default { title: 'Screens/Scanner Quantity' };
 const INBOUND_CHECK = { list: INBOUND, scans: INBOUND_SCANS };
 
 async function typeQuantity(expression: string): Promise<void> {
-  await pressButton(/^Change quantity/);
+  await pressButton('Change quantity, now 24');
   await fillField('Quantity', expression);
 }
 
@@ -37,7 +37,7 @@ export const Over = createScannerStory({
 
 export const Keypad = createScannerStory({
   ...INBOUND_CHECK,
-  operateApp: () => typeQuantity('25×24'),
+  operateApp: () => typeQuantity('3×24'),
 });
 
 export const KeypadRefusal = createScannerStory({

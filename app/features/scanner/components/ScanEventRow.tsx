@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@app/components/AppText';
 import { ControlText } from '@app/components/ControlText';
 import { Icon } from '@app/components/Icon';
 import { PressableView } from '@app/components/PressableView';
@@ -56,12 +55,12 @@ function ScanEventRowView({
         onPress={() => onPress(row)}
       >
         <View style={styles.texts}>
-          <AppText variant="code">
+          <ControlText variant="code">
             {shortenMiddle(row.code, MAX_VISIBLE_CODE_LENGTH)}
-          </AppText>
-          <AppText variant="detail" color="secondaryText" numberOfLines={2}>
+          </ControlText>
+          <ControlText variant="detail" color="secondaryText" numberOfLines={2}>
             {details}
-          </AppText>
+          </ControlText>
         </View>
         <StatusBadge status={status} />
       </PressableView>
