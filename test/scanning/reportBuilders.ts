@@ -43,6 +43,10 @@ export function createResultLine(
   };
 }
 
+export function getReportText(report) {
+  return Array.from(report.textParts).join('');
+}
+
 export function parseCsvRows(report) {
-  return Papa.parse(report.text.trimEnd(), { delimiter: ',' }).data;
+  return Papa.parse(getReportText(report).trimEnd(), { delimiter: ',' }).data;
 }

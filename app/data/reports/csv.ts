@@ -7,6 +7,8 @@ export type CsvRow = (string | number)[];
 
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_END = '\r\n';
+/** Bounds the work between two writes to the file, during which the screen cannot update. */
+const ROWS_PER_PART = 2_000;
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 /** Digits that lose a leading zero or precision, or that read as a decimal, exponent, date or time. */
 const NUMBER_LIKE_PATTERN = /^(?:0\d+|\d{12,}|\d+(?:(?:[.,:/-]|e[+-]?)\d+)+)$/i;
@@ -23,31 +25,59 @@ export function toBooleanCell(value = false): string {
   return value ? 'Yes' : 'No';
 }
 
-/** Returns the heading row and one row per item. A recount gains a "Carried over" column. */
-export function createTableRows<Item extends { carried?: true }>(
-  session: FinishedSession,
-  headings: CsvRow,
-  items: readonly Item[],
-  createRow: (item: Item) => CsvRow,
-): CsvRow[] {
-  if (session.recountOf === null) {
-    return [headings].concat(items.map(createRow));
-  }
-  return [headings.concat('Carried over')].concat(
-    items.map(item => createRow(item).concat(toBooleanCell(item.carried))),
-  );
+interface CsvContent<Item> {
+  /** The rows above the table. */
+  summaryRows: CsvRow[];
+  headings: CsvRow;
+  items: readonly Item[];
+  createRow(item: Item): CsvRow;
 }
 
-/** Writes `rows` as RFC 4180 text. Excel needs the byte order mark to read it as UTF-8. */
-export function createCsvFile(
+function formatRows(rows: CsvRow[]): string {
+  return `${Papa.unparse(rows, { newline: LINE_END })}${LINE_END}`;
+}
+
+function* generateTextParts<Item>({
+  summaryRows,
+  headings,
+  items,
+  createRow,
+}: CsvContent<Item>): Generator<string> {
+  // RFC 4180 gives every row the same number of fields.
+  const paddedRows = summaryRows.map(row =>
+    headings.map((_heading, columnIndex) => row[columnIndex] ?? ''),
+  );
+  yield `${BYTE_ORDER_MARK}${formatRows([...paddedRows, headings])}`;
+  for (let start = 0; start < items.length; start += ROWS_PER_PART) {
+    yield formatRows(items.slice(start, start + ROWS_PER_PART).map(createRow));
+  }
+}
+
+function addCarriedColumn<Item extends { carried?: true }>(
+  content: CsvContent<Item>,
+): CsvContent<Item> {
+  return {
+    ...content,
+    headings: content.headings.concat('Carried over'),
+    createRow: item =>
+      content.createRow(item).concat(toBooleanCell(item.carried)),
+  };
+}
+
+/**
+ * Writes `content` as RFC 4180 text, with a "Carried over" column for a recount.
+ * Excel needs the byte order mark to read it as UTF-8.
+ */
+export function createCsvFile<Item extends { carried?: true }>(
   session: FinishedSession,
   title: string,
-  rows: CsvRow[],
+  content: CsvContent<Item>,
 ): Report {
-  const csv = Papa.unparse(rows, { newline: LINE_END });
+  const fullContent =
+    session.recountOf === null ? content : addCarriedColumn(content);
   return {
     fileName: createReportFileName(session, `${title}.csv`),
     mimeType: 'text/csv',
-    text: `${BYTE_ORDER_MARK}${csv}${LINE_END}`,
+    textParts: { [Symbol.iterator]: () => generateTextParts(fullContent) },
   };
 }

@@ -2,6 +2,7 @@ import {
   createReportSession,
   createResultLine,
   FINISHED_AT,
+  getReportText,
   parseCsvRows,
   STARTED_AT,
 } from '../../../test/scanning/reportBuilders';
@@ -34,7 +35,7 @@ function getCodeCell(code) {
 }
 
 test('begins with a byte order mark and ends every row with CRLF', () => {
-  expect(createReport().text).toMatch(/^\uFEFF([^\r\n]*\r\n)+$/);
+  expect(getReportText(createReport())).toMatch(/^\uFEFF([^\r\n]*\r\n)+$/);
 });
 
 test('gives every row the same number of fields', () => {
@@ -85,7 +86,7 @@ test.each([
 });
 
 test('omits empty details and a rejected line count of zero', () => {
-  expect(createReport().text).not.toMatch(
+  expect(getReportText(createReport())).not.toMatch(
     /Rejected|Reference|Checked by|Note|Recount/,
   );
 });
@@ -167,4 +168,11 @@ test('names the file after the list and the finish time', () => {
   expect(createReport({ checklistSnapshotName: 'PO 7/8' }).fileName).toMatch(
     /^PO 7_8 2027-01-1\d \d{4} report\.csv$/,
   );
+});
+
+test('keeps every line, once and in order, in a report of several text parts', () => {
+  const codes = Array.from({ length: 4001 }, (_, index) => `K${index}`);
+  const lines = codes.map(code => createResultLine(code, 'exact', 1, 1));
+  const rows = parseCsvRows(createCsvReport(createReportSession(lines), lines));
+  expect(rows.slice(-4002).map(([code]) => code)).toEqual(['Code', ...codes]);
 });

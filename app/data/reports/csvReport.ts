@@ -1,5 +1,5 @@
 import type { FinishedSession, ResultLine } from '../session';
-import { createCsvFile, createTableRows, type CsvRow, toTextCell } from './csv';
+import { createCsvFile, type CsvRow, toTextCell } from './csv';
 import type { Report } from './report';
 import { CATEGORY_LABELS, getAllSections } from './sections';
 import { getSummaryFields } from './summary';
@@ -29,20 +29,16 @@ export function createCsvReport(
   session: FinishedSession,
   lines: readonly ResultLine[],
 ): Report {
-  const tableRows = createTableRows(
-    session,
-    HEADINGS,
-    getAllSections(session.mode, lines).flatMap(section => section.lines),
-    createLineRow,
-  );
   const summaryRows = getSummaryFields(session, lines).map(([label, value]) => [
     label,
     typeof value === 'string' ? toTextCell(value) : value,
   ]);
-  // RFC 4180 gives every row the same number of fields.
-  const [headingRow = []] = tableRows;
-  const paddedRows = [...summaryRows, []].map<CsvRow>(row =>
-    headingRow.map((_heading, columnIndex) => row[columnIndex] ?? ''),
-  );
-  return createCsvFile(session, 'report', paddedRows.concat(tableRows));
+  return createCsvFile(session, 'report', {
+    summaryRows: [...summaryRows, []],
+    headings: HEADINGS,
+    items: getAllSections(session.mode, lines).flatMap(
+      section => section.lines,
+    ),
+    createRow: createLineRow,
+  });
 }

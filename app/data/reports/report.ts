@@ -6,7 +6,8 @@ import { sanitizeFileName } from './fileName';
 export interface Report {
   fileName: string;
   mimeType: string;
-  text: string;
+  /** The text in pieces, which may be computed on demand. */
+  textParts: Iterable<string>;
 }
 
 /** Joins the list name, the local finish time and `suffix`, such as "report.csv". */

@@ -1,12 +1,6 @@
 import type { ScanEvent } from '../scan';
 import type { FinishedSession } from '../session';
-import {
-  createCsvFile,
-  createTableRows,
-  type CsvRow,
-  toBooleanCell,
-  toTextCell,
-} from './csv';
+import { createCsvFile, type CsvRow, toBooleanCell, toTextCell } from './csv';
 import { createIsoTimeFormatter } from './isoTime';
 import type { Report } from './report';
 import { CATEGORY_LABELS } from './sections';
@@ -46,8 +40,10 @@ export function createScanLogReport(
   events: readonly ScanEvent[],
 ): Report {
   const formatTime = createIsoTimeFormatter();
-  const rows = createTableRows(session, HEADINGS, events, event =>
-    createEventRow(event, formatTime(event.scannedAt)),
-  );
-  return createCsvFile(session, 'scan log', rows);
+  return createCsvFile(session, 'scan log', {
+    summaryRows: [],
+    headings: HEADINGS,
+    items: events,
+    createRow: event => createEventRow(event, formatTime(event.scannedAt)),
+  });
 }

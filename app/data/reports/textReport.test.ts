@@ -1,11 +1,14 @@
 import {
   createReportSession,
   createResultLine,
+  getReportText,
 } from '../../../test/scanning/reportBuilders';
 import { createTextReport } from './textReport';
 
 function createText(lines, overrides) {
-  return createTextReport(createReportSession(lines, overrides), lines).text;
+  return getReportText(
+    createTextReport(createReportSession(lines, overrides), lines),
+  );
 }
 
 test('summarizes a passed check without listing its lines', () => {

@@ -64,6 +64,6 @@ export function createTextReport(
     fileName: createReportFileName(session, 'report.txt'),
     mimeType: 'text/plain',
     // A line break inside a scanned code must not start a line that reads as a field.
-    text: `${textLines.map(toSingleLine).join('\n')}\n`,
+    textParts: [`${textLines.map(toSingleLine).join('\n')}\n`],
   };
 }

@@ -145,7 +145,7 @@ export function shareChecklistText({
   text: string;
 }): AppThunk<Promise<void>> {
   const fileName = `${sanitizeFileName(name)}.txt`;
-  return shareTextFile({ fileName, mimeType: 'text/plain', text });
+  return shareTextFile({ fileName, mimeType: 'text/plain', textParts: [text] });
 }
 
 /** Also deletes the checklist's sessions. */

@@ -5,7 +5,7 @@ import { translateErrors } from './operatorErrors';
 interface TextFile {
   fileName: string;
   mimeType: string;
-  text: string;
+  textParts: Iterable<string>;
 }
 
 export function shareTextFile(file: TextFile): AppThunk<Promise<void>> {
@@ -15,7 +15,9 @@ export function shareTextFile(file: TextFile): AppThunk<Promise<void>> {
         file.fileName,
         file.mimeType,
       );
-      await exportFile.appendText(file.text);
+      for (const text of file.textParts) {
+        await exportFile.appendText(text);
+      }
       await exportFile.share();
     });
 }
