@@ -4,7 +4,7 @@ import { ScanCounter } from '@app/data/scanning/ScanCounter';
 import type { Session } from '@app/data/session';
 import type { KeyValueStorage } from '@app/modules/storage';
 
-import { MAX_BATCH_KEY_COUNT } from './batches';
+import { type KeyValuePair, MAX_BATCH_KEY_COUNT } from './batches';
 import {
   type Collection,
   readRowCount,
@@ -87,6 +87,8 @@ export class ScanLog {
   private readonly collection: Collection<LogRecord>;
   private readonly records: LogRecord[];
   private savedRecordCount: number;
+  /** The chunk that ends at `savedRecordCount`, once this instance has saved one. */
+  private lastSavedChunk: KeyValuePair | undefined;
 
   constructor(
     storage: KeyValueStorage,
@@ -116,12 +118,27 @@ export class ScanLog {
   async saveRecords(): Promise<void> {
     const targetCount = this.records.length;
     while (this.savedRecordCount < targetCount) {
-      const start = this.savedRecordCount;
-      const end = Math.min(targetCount, start + MAX_RECORDS_PER_WRITE);
-      const pairs = serializeChunks(this.collection, this.records, start, end);
-      pairs.push(serializeRowCount(this.collection.prefix, end));
-      await this.storage.setMany(Object.fromEntries(pairs));
+      const end = Math.min(
+        targetCount,
+        this.savedRecordCount + MAX_RECORDS_PER_WRITE,
+      );
+      const chunks = this.serializeUnsavedChunks(end);
+      const count = serializeRowCount(this.collection.prefix, end);
+      await this.storage.setMany(Object.fromEntries(chunks.concat([count])));
       this.savedRecordCount = end;
+      this.lastSavedChunk = chunks[chunks.length - 1];
     }
+  }
+
+  /** Extends the saved JSON where it can, because serializing a chunk is half the cost of a scan. */
+  private serializeUnsavedChunks(end: number): KeyValuePair[] {
+    const start = this.savedRecordCount;
+    const chunkEnd = Math.ceil(start / RECORDS_PER_CHUNK) * RECORDS_PER_CHUNK;
+    if (this.lastSavedChunk === undefined || end > chunkEnd) {
+      return serializeChunks(this.collection, this.records, start, end);
+    }
+    const [key, savedJson] = this.lastSavedChunk;
+    const addedJson = JSON.stringify(this.records.slice(start, end));
+    return [[key, `${savedJson.slice(0, -1)},${addedJson.slice(1)}`]];
   }
 }

@@ -22,6 +22,8 @@ interface Gs1Element {
 
 const LEADING_KEY_PATTERN = /^(?:00\d{18}|01\d{14})/;
 const KEY_AI_LENGTH = 2;
+/** Date elements identify no entry, and take `parseBarcode` longer than all others on Hermes. */
+const LEADING_DATES_PATTERN = /^(?:1[123567]\d{6})+(?=\d|$)/;
 
 /** Returns the leading (00) or (01) element, if its check digit is valid. */
 function parseLeadingKey(elementString: string): Gs1Element | null {
@@ -43,7 +45,8 @@ function parseElements(elementString: string): Gs1Element[] {
   const elements: Gs1Element[] = [];
   for (const segment of elementString.split(GROUP_SEPARATOR)) {
     try {
-      elements.push(...parseBarcode(segment).parsedCodeItems);
+      const text = segment.replace(LEADING_DATES_PATTERN, '');
+      elements.push(...parseBarcode(text).parsedCodeItems);
     } catch {
       break;
     }
