@@ -22,6 +22,16 @@ interface ScannedCodeResult {
   reason?: string;
 }
 
+let lastRead: { options: FormatOptions; list: ListDocument } | null = null;
+
+/** Each scan starts from the text that the scan before it has read, so that result is kept. */
+function readListOnce(text: string, options: FormatOptions): ListDocument {
+  if (lastRead?.options !== options || lastRead.list.text !== text) {
+    lastRead = { options, list: readList(text, options) };
+  }
+  return lastRead.list;
+}
+
 function getRefusalReason(
   code: string,
   entry: ChecklistEntry | undefined,
@@ -116,7 +126,7 @@ export function addScannedCode(
   options: FormatOptions,
 ): ScannedCodeResult {
   const code = trimCode(scannedCode);
-  const list = readList(text, options);
+  const list = readListOnce(text, options);
   const entry = list.collector.findEntry(code);
   const quantity = entry?.expectedQty ?? 0;
   const reason = getRefusalReason(code, entry, list);
@@ -133,7 +143,7 @@ export function addScannedCode(
       : incrementRow(list, entry.lineNo - 1);
   const newText = newLines.join('\n');
   // An edit can change how other lines are read, for example by closing a stray quote.
-  const { collector } = readList(newText, options);
+  const { collector } = readListOnce(newText, options);
   if (
     collector.findEntry(code)?.expectedQty !== quantity + 1 ||
     collector.unitCount !== list.collector.unitCount + 1 ||

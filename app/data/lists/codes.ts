@@ -27,6 +27,10 @@ export function getCodeKey(code: string, mode: Mode): string {
   if (code[0] !== '0' || mode === 'serial' || toGtin14(code) === null) {
     return code;
   }
-  const digits = String(Number(code));
-  return digits.padStart(digits.length <= 8 ? 8 : 11, '0');
+  let zeroCount = 1;
+  while (code[zeroCount] === '0') {
+    zeroCount += 1;
+  }
+  const digitCount = code.length - zeroCount;
+  return code.slice(digitCount <= 8 ? -8 : -Math.max(digitCount, 11));
 }

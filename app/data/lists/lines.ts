@@ -20,10 +20,14 @@ export function isSpreadsheetError(text: string): boolean {
 
 /** Splits `text` at LF, CRLF and CR. On Hermes, this is several times faster than one regular expression. */
 export function splitLines(text: string): string[] {
-  const lfText = text.includes('\r')
-    ? text.split('\r\n').join('\n').split('\r').join('\n')
-    : text;
-  return lfText.split('\n');
+  if (!text.includes('\r')) {
+    return text.split('\n');
+  }
+  const lines = text.split('\r\n');
+  const content = lines.join('');
+  return content.includes('\r') || content.includes('\n')
+    ? lines.join('\n').split('\r').join('\n').split('\n')
+    : lines;
 }
 
 /** Removes empty trailing cells, quoted or not, from a trimmed `line`. */

@@ -108,7 +108,7 @@ export function readPlainLines(
   mode: Mode,
   fixedSeparator: string | null,
 ): void {
-  const hasQuotes = text.includes('"');
+  const textHasQuotes = text.includes('"');
   const candidates = PLAIN_SEPARATORS.filter(separator =>
     text.includes(separator),
   );
@@ -136,6 +136,7 @@ export function readPlainLines(
       reason = REJECTION_REASONS.missingSeparator;
     } else {
       const separator = commonSeparator ?? findPlainSeparator(line, candidates);
+      const hasQuotes = textHasQuotes && line.includes('"');
       reason = readQuantityLine(collector, lineNo, line, separator, hasQuotes);
     }
     if (reason !== null) {

@@ -126,3 +126,14 @@ describe('a total row', () => {
     expect(getCodes(parseQuantityList(text))).toEqual(codes);
   });
 });
+
+it('keeps the order of a long table that mixes plain, quoted and escaped cells', () => {
+  const cells = ['Hinge', '"Hinge, brass"', '"Pipe 2"""'];
+  const descriptions = ['Hinge', 'Hinge, brass', 'Pipe 2"'];
+  const indexes = Array.from({ length: 1200 }, (_, index) => index);
+  const rows = indexes.map(index => `P${index},${cells[index % 3]},4`);
+  const { entries } = parseQuantityList([HEADER_ROW, ...rows].join('\n'));
+  expect(entries.map(({ code, description }) => [code, description])).toEqual(
+    indexes.map(index => [`P${index}`, descriptions[index % 3]]),
+  );
+});

@@ -1,5 +1,3 @@
-import Papa from 'papaparse';
-
 import { trimCode } from '../codeText';
 import { unquoteCell } from './cells';
 import type { EntryCollector } from './EntryCollector';
@@ -8,72 +6,11 @@ import { isBareLine } from './lines';
 import { isNumberContinuation, parseQuantity } from './quantity';
 import { REJECTION_REASONS, SKIP_REASONS } from './reasons';
 import { findRowEnd, getQuoteState, spansSeveralRows } from './rowBoundaries';
+import { parseComplexRows, type Row, splitSimpleRow } from './tableCells';
 
 const LINE_BREAKS = /\n+/g;
-
-/** Well-formed CSV rows and the number of each one's first line. */
-interface Rows {
-  texts: string[];
-  lineNumbers: number[];
-}
-
-/**
- * Groups the lines into rows and reports all other lines. Papa Parse would let an
- * unclosed quote absorb the rows after it, so a malformed row never reaches it.
- */
-function collectRows(
-  collector: EntryCollector,
-  { lines, startIndex, endIndex, headerText }: ListBody,
-  table: TableLayout,
-): Rows {
-  const rows: Rows = { texts: [], lineNumbers: [] };
-  // A search from any line before this index would end on the same line, and fail again.
-  let failedSearchIndex = 0;
-  for (let index = startIndex; index < endIndex; index += 1) {
-    const lineNo = index + 1;
-    let text = lines[index] ?? '';
-    if (text === '') {
-      continue;
-    }
-    const isBare = isBareLine(text);
-    const trimmedText = isBare ? text : trimCode(text);
-    if (!isBare && collector.consumeNonDataLine(lineNo, trimmedText)) {
-      continue;
-    }
-    if (trimmedText === headerText) {
-      collector.skipLine(lineNo, trimmedText, SKIP_REASONS.header);
-      continue;
-    }
-    let state = getQuoteState(text, table.separator);
-    if (state === 'open' && index >= failedSearchIndex) {
-      const { lastIndex, isClosed } = findRowEnd(
-        lines,
-        index,
-        endIndex,
-        table.separator,
-      );
-      const rowLines = lines.slice(index, lastIndex + 1);
-      if (isClosed && !spansSeveralRows(rowLines, table)) {
-        text = rowLines.join('\n');
-        state = 'closed';
-        index = lastIndex;
-      } else {
-        failedSearchIndex = lastIndex;
-      }
-    }
-    if (state === 'closed') {
-      rows.texts.push(text);
-      rows.lineNumbers.push(lineNo);
-    } else {
-      collector.rejectLine(
-        lineNo,
-        trimmedText,
-        REJECTION_REASONS.malformedQuotes,
-      );
-    }
-  }
-  return rows;
-}
+/** The cells of a batch are freed before the garbage collector has to move them. */
+const ROWS_PER_BATCH = 500;
 
 function getCell(cells: readonly string[], column: number | null): string {
   const cell = column === null ? undefined : cells[column];
@@ -96,21 +33,21 @@ function hasShiftedCells(
   return cells.slice(firstExtraColumn).some(cell => trimCode(cell) !== '');
 }
 
-/** Adds the row `text` from its `cells`. Returns the reason for rejecting it, or `null`. */
+/** Adds `row` from its `cells`. Returns the reason for rejecting it, or `null`. */
 function readRow(
   collector: EntryCollector,
-  lineNo: number,
-  text: string,
+  row: Row,
   cells: readonly string[],
   table: TableLayout,
 ): string | null {
+  const { lineNo, text } = row;
   const { columns, separator } = table;
   if (cells.length > table.columnCount && hasShiftedCells(cells, table)) {
     return REJECTION_REASONS.extraCells;
   }
   const codeCell = getCell(cells, columns.code);
   let descriptionCell = getCell(cells, columns.description);
-  if (text.includes('\n')) {
+  if (row.cells === null && text.includes('\n')) {
     if (codeCell.includes('\n')) {
       return REJECTION_REASONS.codeLineBreak;
     }
@@ -133,33 +70,81 @@ function readRow(
   return collector.addRow(lineNo, codeCell, quantity, descriptionCell);
 }
 
-export function readTableRows(
+function readRows(
   collector: EntryCollector,
-  body: ListBody,
+  rows: readonly Row[],
   table: TableLayout,
 ): void {
-  const { texts, lineNumbers } = collectRows(collector, body, table);
-  // The outer line breaks exempt the first row from BOM removal and let the last one end in spaces.
-  const { data } = Papa.parse<string[]>(`\n${texts.join('\n')}\n`, {
-    delimiter: table.separator,
-    newline: '\n',
-  });
-  for (let index = 0; index < texts.length; index += 1) {
-    const lineNo = lineNumbers[index] ?? 0;
-    const text = texts[index] ?? '';
-    const reason = readRow(
-      collector,
-      lineNo,
-      text,
-      data[index + 1] ?? [],
-      table,
-    );
+  const complexRows = parseComplexRows(rows, table.separator);
+  let complexIndex = 0;
+  rows.forEach(row => {
+    const cells = row.cells ?? complexRows[complexIndex++] ?? [];
+    const reason = readRow(collector, row, cells, table);
     if (reason !== null) {
+      const text = trimCode(row.text.split('\n').join(' '));
+      collector.rejectLine(row.lineNo, text, reason);
+    }
+  });
+}
+
+/**
+ * Groups the lines into rows, adds them, and reports all other lines. Papa Parse would let
+ * an unclosed quote absorb the rows after it, so a malformed row never reaches it.
+ */
+export function readTableRows(
+  collector: EntryCollector,
+  { lines, startIndex, endIndex, headerText }: ListBody,
+  table: TableLayout,
+): void {
+  let rows: Row[] = [];
+  // A search from any line before this index would end on the same line, and fail again.
+  let failedSearchIndex = 0;
+  for (let index = startIndex; index < endIndex; index += 1) {
+    const lineNo = index + 1;
+    let text = lines[index] ?? '';
+    if (text === '') {
+      continue;
+    }
+    const isBare = isBareLine(text);
+    const trimmedText = isBare ? text : trimCode(text);
+    if (!isBare && collector.consumeNonDataLine(lineNo, trimmedText)) {
+      continue;
+    }
+    if (trimmedText === headerText) {
+      collector.skipLine(lineNo, trimmedText, SKIP_REASONS.header);
+      continue;
+    }
+    const cells = splitSimpleRow(text, table.separator);
+    let state = cells ? 'closed' : getQuoteState(text, table.separator);
+    if (state === 'open' && index >= failedSearchIndex) {
+      const { lastIndex, isClosed } = findRowEnd(
+        lines,
+        index,
+        endIndex,
+        table.separator,
+      );
+      const rowLines = lines.slice(index, lastIndex + 1);
+      if (isClosed && !spansSeveralRows(rowLines, table)) {
+        text = rowLines.join('\n');
+        state = 'closed';
+        index = lastIndex;
+      } else {
+        failedSearchIndex = lastIndex;
+      }
+    }
+    if (state === 'closed') {
+      rows.push({ lineNo, text, cells });
+    } else {
       collector.rejectLine(
         lineNo,
-        trimCode(text.split('\n').join(' ')),
-        reason,
+        trimmedText,
+        REJECTION_REASONS.malformedQuotes,
       );
     }
+    if (rows.length === ROWS_PER_BATCH) {
+      readRows(collector, rows, table);
+      rows = [];
+    }
   }
+  readRows(collector, rows, table);
 }
