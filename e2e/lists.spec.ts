@@ -1,12 +1,14 @@
 import { expect } from '@playwright/test';
 
 import {
+  createCodes,
   createListFile,
   MONITORS_FILE,
   QUANTITY_MODE,
   SERIAL_MODE,
 } from './support/lists';
 import { downloadFromMenu } from './support/reports';
+import { scrollUntilInViewport } from './support/scrolling';
 import { test } from './support/test';
 
 test.describe('a swipe', () => {
@@ -91,4 +93,17 @@ test('an exported spreadsheet list imports again with the same entries', async (
 
   await expect(phone.getByRole('region', 'Entries: 1')).toBeVisible();
   await expect(phone.getText(/^NOZ-12Düse, 12 mm× 24$/)).toBeVisible();
+});
+
+test('the last of 1,000 entries is reached by scrolling', async ({ phone }) => {
+  await phone.importList(
+    SERIAL_MODE,
+    createListFile('Tags.txt', createCodes('TAG-', 1_000)),
+  );
+  await phone.tapRow('Tags');
+  await phone.tapRow('View entries');
+
+  await phone.getText('TAG-00001').hover();
+
+  await scrollUntilInViewport(phone.getText('TAG-01000'));
 });

@@ -96,3 +96,30 @@ test('three months later, a scanned code leads to its check, report and scan log
     ]);
   });
 });
+
+test('a search of the scanned codes shows progress, and can be cancelled and repeated', async ({
+  page,
+  panel,
+  phone,
+}) => {
+  await page.clock.install({ time: DELIVERY_TIME });
+  await panel.restartApp();
+  await phone.startCheck(SERIAL_MODE, MONITORS_FILE);
+  await phone.typeCodes(['MON-A']);
+  await phone.finishCheck();
+  await phone.tapButton('Back to home');
+  await phone.tapButton('History');
+  const searchField = phone.getField('List, reference or code');
+  await searchField.focus();
+
+  // The search starts on a timer, so it stays pending while the clock is paused.
+  await page.clock.pauseAt(DISPUTE_TIME);
+  await searchField.fill('MON-A');
+  await expect(phone.getByRole('progressbar', 'Search progress')).toBeVisible();
+  await phone.tapButton('Cancel');
+  await page.clock.resume();
+  await expect(phone.getText('Search stopped')).toBeVisible();
+
+  await phone.tapButton('Search again');
+  await expect(phone.getRow('MON-A')).toBeVisible();
+});

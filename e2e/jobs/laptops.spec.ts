@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { expectCounter, expectResults } from '../support/assertions';
 import { createCodes, createListFile, SERIAL_MODE } from '../support/lists';
 import { downloadCsvReport, downloadTextReport } from '../support/reports';
+import { scrollUntilInViewport } from '../support/scrolling';
 import { test } from '../support/test';
 
 const SERIAL_NUMBERS = createCodes('5CG', 40);
@@ -110,4 +111,31 @@ test('Tap to scan records only the label that is in view after a tap', async ({
 
   await expect(phone.getButton(/^5CG00002, /)).toBeVisible();
   await expectCounter(phone, '1 / 40 matched');
+});
+
+test.describe('with Recent scrolled to its end', () => {
+  test.beforeEach(async ({ phone }) => {
+    await phone.selectInputMode('Keyboard scanner');
+    await phone.dispatchKeyboardScans(SERIAL_NUMBERS.slice(0, 39));
+    await phone.getButton(/^5CG00039, /).hover();
+    await scrollUntilInViewport(phone.getButton(/^5CG00001, /));
+  });
+
+  test('a new scan comes into view', async ({ phone }) => {
+    await phone.sendKeyboardScans(['5CG00040']);
+
+    await expect(phone.getButton(/^5CG00040, /)).toBeInViewport();
+  });
+
+  test('a search keeps its focus and shows the first match', async ({
+    page,
+    phone,
+  }) => {
+    await phone.tapButton('Search this tab');
+
+    await page.keyboard.type('5CG0002');
+
+    await expect(phone.getButton(/^5CG00029, /)).toBeInViewport();
+    await expect(phone.getField('Code or description')).toBeFocused();
+  });
 });

@@ -86,6 +86,11 @@ test('a 5,000-line stock take with 60 differences passes after a recount of only
     await expectResults(phone, 'PASS', { Exact: 5_000 });
   });
 
+  await test.step('search finds the last line', async () => {
+    await phone.getField('Search codes').fill('BIN-05000');
+    await expectQuantityRow(phone, 'BIN-05000', { expected: 1, counted: 1 });
+  });
+
   await test.step('the report names the first check and marks the carried lines', async () => {
     const { summary, lines } = await downloadCsvReport(phone);
     expect(summary['Recount of']).toContain(firstReport.summary['Check ID']);
