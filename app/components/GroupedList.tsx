@@ -1,13 +1,5 @@
-import {
-  type ReactElement,
-  type ReactNode,
-  useDeferredValue,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
-import { StyleSheet, View } from 'react-native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useIsKeyboardVisible } from '@app/hooks/useIsKeyboardVisible';
 import { useOnChange } from '@app/hooks/useOnChange';
@@ -42,31 +34,30 @@ type ListItem<Row> =
   | { type: 'title'; section: GroupedListSection<Row> }
   | { type: 'row'; section: GroupedListSection<Row>; row: Row; index: number };
 
-/** FlashList lays out every item on each data change, so it gets more only as the operator scrolls. */
-const INITIAL_ITEM_LIMIT = 300;
+/** Enough rows to fill a tall phone. */
+const INITIAL_ITEM_COUNT = 14;
+/** The rendered area, in screen heights. */
+const RENDER_WINDOW_SIZE = 5;
 
 function flattenSections<Row>(
   sections: readonly GroupedListSection<Row>[],
-  itemLimit: number,
 ): ListItem<Row>[] {
   const items: ListItem<Row>[] = [];
   for (const section of sections) {
-    if (
-      items.length < itemLimit &&
-      (section.content || section.rows.length > 0)
-    ) {
+    if (section.content || section.rows.length > 0) {
       items.push({ type: 'title', section });
-      section.rows
-        .slice(0, itemLimit - items.length)
-        .forEach((row, index) =>
-          items.push({ type: 'row', section, row, index }),
-        );
+      section.rows.forEach((row, index) =>
+        items.push({ type: 'row', section, row, index }),
+      );
     }
   }
   return items;
 }
 
-/** A virtualized list of inset cards. */
+/**
+ * A virtualized list of inset cards. It is a FlatList because FlashList 2.3 can
+ * throw when its data shrinks, as it does on each search and undo.
+ */
 export function GroupedList<Row>({
   sections,
   header,
@@ -77,29 +68,12 @@ export function GroupedList<Row>({
   renderRow,
   onEndReached,
 }: GroupedListProps<Row>): ReactElement {
-  const [scrolledItemLimit, setScrolledItemLimit] =
-    useState(INITIAL_ITEM_LIMIT);
-  // The first render has no items, so that a new screen appears before its rows are laid out.
-  const itemLimit = useDeferredValue(scrolledItemLimit, 0);
-  const items = useMemo(
-    () => flattenSections(sections, itemLimit),
-    [sections, itemLimit],
-  );
-  const isTruncated = items.length === itemLimit;
-
-  const list = useRef<FlashListRef<ListItem<Row>>>(null);
+  const items = useMemo(() => flattenSections(sections), [sections]);
+  const list = useRef<FlatList<ListItem<Row>>>(null);
   const isKeyboardVisible = useIsKeyboardVisible();
   useOnChange(scrollResetKey, () =>
     list.current?.scrollToOffset({ offset: 0, animated: false }),
   );
-
-  function loadMoreItems(): void {
-    if (isTruncated) {
-      setScrolledItemLimit(Math.max(2 * itemLimit, INITIAL_ITEM_LIMIT));
-    } else {
-      onEndReached?.();
-    }
-  }
 
   function renderItem({ item }: { item: ListItem<Row> }): ReactElement {
     const { key, title, titleAction, rows, content } = item.section;
@@ -124,7 +98,7 @@ export function GroupedList<Row>({
   }
 
   return (
-    <FlashList
+    <FlatList
       ref={list}
       data={items}
       renderItem={renderItem}
@@ -133,17 +107,19 @@ export function GroupedList<Row>({
           ? `${item.section.key}:${getRowKey(item.row)}`
           : item.section.key
       }
-      getItemType={item => item.type}
+      initialNumToRender={INITIAL_ITEM_COUNT}
+      windowSize={RENDER_WINDOW_SIZE}
+      // Android's default would detach a focused field in the header.
+      removeClippedSubviews={false}
+      tabIndex={0}
       ListHeaderComponent={header}
-      ListFooterComponent={isTruncated ? null : footer}
-      ListEmptyComponent={isTruncated ? null : emptyState}
+      ListFooterComponent={footer}
+      ListEmptyComponent={emptyState}
       contentContainerStyle={styles.content}
       // Dragging must not blur a keyboard scanner's field.
       keyboardDismissMode={isKeyboardVisible ? 'on-drag' : 'none'}
       keyboardShouldPersistTaps="handled"
-      // A row that is added at the top must become visible.
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={loadMoreItems}
+      onEndReached={onEndReached}
     />
   );
 }

@@ -1,5 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { METRICS } from '@app/theme';
 
@@ -9,6 +9,7 @@ export function ScrollContent({ children }: PropsWithChildren): ReactElement {
     <ScrollView
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
     >
       {children}
     </ScrollView>

@@ -48,6 +48,9 @@ export function SummaryTile({
       ]}
       onPress={onPress}
     >
+      <AppText variant="callout" color="secondaryText">
+        {label}
+      </AppText>
       <View style={styles.topRow}>
         <Icon
           name={icon}
@@ -61,9 +64,6 @@ export function SummaryTile({
           {formatNumber(count)}
         </ControlText>
       </View>
-      <AppText variant="callout" color="secondaryText">
-        {label}
-      </AppText>
     </Container>
   );
 }
@@ -83,8 +83,11 @@ const styles = StyleSheet.create({
   tile: {
     borderRadius: METRICS.radius,
     flexBasis: '40%',
+    // The label is read first, and shown below the count.
+    flexDirection: 'column-reverse',
     flexGrow: 1,
     gap: 2,
+    justifyContent: 'flex-end',
     paddingHorizontal: 14,
     paddingVertical: 10,
   },

@@ -18,10 +18,7 @@ interface SwipeToDeleteRowProps extends ListRowProps {
   onDelete(): void;
 }
 
-/**
- * A list row whose Delete action is behind a swipe, and is also an accessibility action.
- * Give it the item's id as `key`, so that a recycled cell does not stay open.
- */
+/** A list row whose Delete action is behind a swipe, and is also an accessibility action. */
 export function SwipeToDeleteRow({
   onPress,
   onDelete,

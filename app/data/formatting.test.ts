@@ -3,7 +3,6 @@ import {
   formatDifference,
   formatNumber,
   joinDetails,
-  shortenMiddle,
 } from './formatting';
 
 test.each([
@@ -29,14 +28,6 @@ test('formatCount takes an irregular plural', () => {
 
 test('formatDifference signs every value except 0', () => {
   expect([1, 0, -1200].map(formatDifference)).toEqual(['+1', '0', '−1,200']);
-});
-
-test('shortenMiddle keeps a code of maxLength', () => {
-  expect(shortenMiddle('ABCDEF', 6)).toBe('ABCDEF');
-});
-
-test('shortenMiddle keeps both ends of a longer code within maxLength', () => {
-  expect(shortenMiddle('ABCDEFG', 6)).toBe('AB…EFG');
 });
 
 test('joinDetails omits absent and empty parts', () => {

@@ -27,15 +27,6 @@ export function formatDifference(difference: number): string {
   return `${difference > 0 ? '+' : '−'}${formatNumber(Math.abs(difference))}`;
 }
 
-/** Shortens `code` to `maxLength` in the middle, because serial numbers differ at their end. */
-export function shortenMiddle(code: string, maxLength: number): string {
-  if (code.length <= maxLength) {
-    return code;
-  }
-  const tailLength = Math.floor(maxLength / 2);
-  return `${code.slice(0, maxLength - tailLength - 1)}…${code.slice(-tailLength)}`;
-}
-
 /** Joins the parts that are present with a middle dot. */
 export function joinDetails(...parts: (string | false | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -1,14 +1,22 @@
-/** Keeps the items that contain `query`, in any letter case, in one of their texts. */
+import { trimCode } from './codeText';
+
+type TextMatcher = (text: string | undefined) => boolean;
+
+/** Matches `query` anywhere in a text, in any letter case. A blank query matches everything. */
+export function createTextMatcher(query: string): TextMatcher {
+  const searchText = trimCode(query).toLowerCase();
+  if (searchText === '') {
+    return () => true;
+  }
+  return text => text !== undefined && text.toLowerCase().includes(searchText);
+}
+
+/** Keeps the items that contain `query` in one of their texts. */
 export function filterByQuery<Item>(
   items: readonly Item[],
   query: string,
   getTexts: (item: Item) => (string | undefined)[],
-): readonly Item[] {
-  const lowerCaseQuery = query.trim().toLowerCase();
-  if (lowerCaseQuery === '') {
-    return items;
-  }
-  return items.filter(item =>
-    getTexts(item).some(text => text?.toLowerCase().includes(lowerCaseQuery)),
-  );
+): Item[] {
+  const matchesQuery = createTextMatcher(query);
+  return items.filter(item => getTexts(item).some(matchesQuery));
 }

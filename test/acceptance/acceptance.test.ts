@@ -74,7 +74,7 @@ test('4. Duplicate flagged', async () => {
   await scanLabels(services, 'A1');
 
   expectText('DUPLICATE', '1 / 3 matched');
-  expect(getButton('Already scanned at 09:30, A1')).toHaveStyle({
+  expect(getButton('Already scanned at 09:30, A1, Dismiss')).toHaveStyle({
     backgroundColor: FILL_COLORS.error,
   });
   expectFeedback(services, { success: 1, problem: 1 });

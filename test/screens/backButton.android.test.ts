@@ -39,7 +39,7 @@ test('Back from Results leads to Home', async () => {
 test.each([
   ['a dialog', 'Finish', 'Finish this check?'],
   ['the keypad', 'Change quantity, now 1', 'Set quantity'],
-  ['the action menu', /^X, OK/, 'Undo this scan'],
+  ['the action menu', /^X, .*, OK$/, 'Undo this scan'],
 ])(
   'Back closes only %s, and scanning goes on',
   async (_name, buttonName, overlayText) => {

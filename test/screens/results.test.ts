@@ -192,7 +192,7 @@ describe('recount', () => {
 
     await enterCodes('Y', 'Y');
     await selectTab('Problems 1');
-    await pressButton(/^Q9, NOT ON LIST/);
+    await pressButton(/^Q9, .*, NOT ON LIST$/);
     await selectMenuAction('Undo this scan');
     await finishCheck();
     expectText('PASS', 'Carried over', 'Recount of');

@@ -42,7 +42,7 @@ describe('signals', () => {
 
     await enterCodes('A1');
     await advanceTime(5000);
-    await pressButton('Not on the list, Q9');
+    await pressButton('Not on the list, Q9, Dismiss');
 
     expectNoText('Not on the list');
   });
@@ -154,7 +154,7 @@ describe('corrections', () => {
     await launchScanner(['A1']);
     await enterCodes('Q9', 'A1');
 
-    await selectRowAction(/^Q9, NOT ON LIST/, 'Undo this scan');
+    await selectRowAction(/^Q9, .*, NOT ON LIST$/, 'Undo this scan');
     await finishCheck();
 
     expectText('PASS', 'Undone scans');
@@ -164,7 +164,7 @@ describe('corrections', () => {
     await launchScanner();
     await enterCodes('A1', 'A1');
 
-    await selectRowAction(/^A1, OK/, 'Undo this scan');
+    await selectRowAction(/^A1, .*, OK$/, 'Undo this scan');
 
     expect(getScanRows()).toEqual(['A1, OK']);
     expectNoText(/^Already scanned/);
@@ -175,7 +175,7 @@ describe('corrections', () => {
       await launchScanner(['A1']);
       await enterCodes('A1', 'MODEL-7');
       await selectRowAction(
-        /^MODEL-7, NOT ON LIST/,
+        /^MODEL-7, .*, NOT ON LIST$/,
         'Ignore this code in this check',
       );
     });

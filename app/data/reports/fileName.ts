@@ -1,4 +1,4 @@
-import { truncateMiddle } from '../scanning/truncateMiddle';
+import { truncateMiddle } from '../truncateMiddle';
 import { toSingleLine } from './singleLine';
 
 /** At up to 3 UTF-8 bytes per code unit, this leaves 75 of a file name's 255 bytes for a suffix. */

@@ -2,10 +2,10 @@ import type { Mode } from '../checklist';
 import { trimCode } from '../codeText';
 import { expandUpcE, toGtin14 } from '../gtin';
 import { MAX_CODE_LENGTH } from '../limits';
+import { truncateMiddle } from '../truncateMiddle';
 import { cleanScannedValue } from './cleanScannedValue';
 import type { EntryIndex } from './EntryIndex';
 import { parseGs1Identifiers } from './gs1';
-import { truncateMiddle } from './truncateMiddle';
 
 export interface ScannedValue {
   code: string;

@@ -1,8 +1,14 @@
+import { createTextMatcher } from '../search';
 import type { RemainingRow, RowCache, ScanRow } from './rows';
 import type { ScanLedger } from './ScanLedger';
-import { createSearchPredicate } from './search';
 import type { TalliedScan, Tally } from './tally';
 import type { TallyStore } from './TallyStore';
+
+function createSearchPredicate(query: string): (tally: Tally) => boolean {
+  const matchesText = createTextMatcher(query);
+  return ({ code, description }) =>
+    matchesText(code) || matchesText(description);
+}
 
 /**
  * Returns the current rows of one search, and continues where its last call

@@ -1,7 +1,7 @@
 import { MAX_CODE_LENGTH } from '../limits';
 import type { ScanRecord, ScanSource } from '../scan';
+import { truncateMiddle } from '../truncateMiddle';
 import type { CodeMatcher } from './CodeMatcher';
-import { truncateMiddle } from './truncateMiddle';
 
 export interface ScanInput {
   value: string;

@@ -1,4 +1,5 @@
 import type { LogRecord } from '@app/data/scan';
+import { createTextMatcher } from '@app/data/search';
 
 /** The scans of one code in one session. */
 export interface CodeMatch {
@@ -18,14 +19,12 @@ export function findCodeMatches(
   records: readonly LogRecord[],
   query: string,
 ): CodeMatch[] {
-  const lowerCaseQuery = query.toLowerCase();
+  const matchesQuery = createTextMatcher(query);
   const scans = records.filter(record => record.type === 'scan');
   const matchingCodes = new Set(
     scans
       .filter(
-        ({ code, rawCode }) =>
-          code.toLowerCase().includes(lowerCaseQuery) ||
-          rawCode?.toLowerCase().includes(lowerCaseQuery),
+        ({ code, rawCode }) => matchesQuery(code) || matchesQuery(rawCode),
       )
       .map(scan => scan.code),
   );

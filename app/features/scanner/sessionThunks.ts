@@ -33,6 +33,7 @@ import { applyHeaderChanges } from '@app/features/storage/slice';
 import type { AppThunk } from '@app/redux/types';
 
 import type { ActiveSession } from './ActiveSession';
+import { setScanListFilter } from './scanThunks';
 import { activateSession, loadSessionInProgress } from './sessionLoading';
 
 interface SessionOptions {
@@ -131,6 +132,13 @@ export function startRecount(sessionId: string): AppThunk<Promise<void>> {
           entries,
           createRecountRecords(replayLog(finished.mode, entries, records)),
         ),
+      );
+      // The Recent tab leaves out carried scans, so it would be empty.
+      const { remainingEntryCount } = getState().scanner.totals;
+      dispatch(
+        setScanListFilter({
+          tab: remainingEntryCount > 0 ? 'remaining' : 'problems',
+        }),
       );
     },
   );

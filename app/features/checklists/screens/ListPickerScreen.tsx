@@ -72,7 +72,6 @@ export function ListPickerScreen({
   function renderRow(checklist: Checklist): ReactElement {
     return (
       <SwipeToDeleteRow
-        key={checklist.id}
         title={checklist.name}
         subtitle={formatChecklistDetails(checklist)}
         leading={<ModeTile mode={mode} />}

@@ -50,7 +50,7 @@ function SessionStart({ checklist }: { checklist: Checklist }): ReactElement {
 
   return (
     <ScreenLayout
-      title=""
+      title="New check"
       headerRight={
         <IconButton
           icon="dots-horizontal-circle-outline"

@@ -20,7 +20,6 @@ function SessionRowView({ session, subtitle }: SessionRowProps): ReactElement {
 
   return (
     <SwipeToDeleteRow
-      key={session.id}
       title={session.checklistSnapshotName}
       subtitle={subtitle}
       leading={<ModeTile mode={session.mode} />}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components/AppText';
 import { ControlText } from '@app/components/ControlText';
@@ -33,8 +33,10 @@ export function ResumeBanner({
   const statusText = isReady ? progressText : 'Could not be opened';
 
   return (
-    <PressableView
-      accessibilityLabel={`Resume ${session.checklistSnapshotName}, ${statusText}`}
+    // The whole banner is a touch target. A screen reader gets the button inside it.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
       style={styles.banner}
       onPress={onPress}
     >
@@ -50,12 +52,16 @@ export function ResumeBanner({
             {statusText}
           </AppText>
         </View>
-        <View style={[styles.resumeLabel, { backgroundColor: palette.onFill }]}>
+        <PressableView
+          accessibilityLabel={`Resume ${session.checklistSnapshotName}, ${statusText}`}
+          style={[styles.resumeButton, { backgroundColor: palette.onFill }]}
+          onPress={onPress}
+        >
           <Icon name="play" color="primaryOnWhite" />
           <ControlText variant="headline" color="primaryOnWhite">
             Resume
           </ControlText>
-        </View>
+        </PressableView>
       </View>
       {isReady && (
         <ProgressBar
@@ -64,7 +70,7 @@ export function ResumeBanner({
           color="onFill"
         />
       )}
-    </PressableView>
+    </Pressable>
   );
 }
 
@@ -83,7 +89,7 @@ const styles = StyleSheet.create({
     gap: 12,
   },
   texts: { flexGrow: 100, flexShrink: 1, maxWidth: '100%' },
-  resumeLabel: {
+  resumeButton: {
     alignItems: 'center',
     borderRadius: 14,
     flexDirection: 'row',

@@ -6,8 +6,8 @@ import {
   AppTextInput,
   VERBATIM_INPUT_PROPS,
 } from '@app/components/AppTextInput';
-import { shortenMiddle } from '@app/data/formatting';
 import { KeyboardScanBuffer } from '@app/data/KeyboardScanBuffer';
+import { truncateMiddle } from '@app/data/truncateMiddle';
 
 import { CameraMessage } from './camera/CameraMessage';
 
@@ -83,7 +83,7 @@ export function KeyboardScannerField({
         <CameraMessage
           icon="keyboard-return"
           title="Not counted: no Enter key"
-          message={`Got ${shortenMiddle(stalledText, MAX_PENDING_TEXT_LENGTH)}. Set the scanner to send Enter, then scan again.`}
+          message={`Got ${truncateMiddle(stalledText, MAX_PENDING_TEXT_LENGTH)}. Set the scanner to send Enter, then scan again.`}
         />
       );
     }

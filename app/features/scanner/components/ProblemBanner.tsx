@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { ControlText } from '@app/components/ControlText';
 import { Icon } from '@app/components/Icon';
-import { shortenMiddle } from '@app/data/formatting';
+import { truncateMiddle } from '@app/data/truncateMiddle';
 import { useIsNarrowWindow } from '@app/hooks/useIsNarrowWindow';
 import { FILL_COLORS, METRICS } from '@app/theme';
 
@@ -26,11 +26,13 @@ export function ProblemBanner({
   onDismiss,
 }: ProblemBannerProps): ReactElement {
   const isNarrow = useIsNarrowWindow();
+  const visibleCode = truncateMiddle(code, MAX_VISIBLE_CODE_LENGTH);
   return (
     <Pressable
       accessibilityRole="button"
-      accessibilityLabel={[title, code, detail].filter(Boolean).join(', ')}
-      accessibilityHint="Dismisses this message"
+      accessibilityLabel={[title, visibleCode, detail, 'Dismiss']
+        .filter(Boolean)
+        .join(', ')}
       style={({ pressed }) => [styles.banner, pressed && styles.pressed]}
       onPress={() => onDismiss()}
     >
@@ -40,7 +42,7 @@ export function ProblemBanner({
           {title}
         </ControlText>
         <ControlText variant="code" color="onFill">
-          {shortenMiddle(code, MAX_VISIBLE_CODE_LENGTH)}
+          {visibleCode}
         </ControlText>
         {detail !== undefined && (
           <ControlText variant="caption" color="onFill" numberOfLines={2}>

@@ -8,14 +8,10 @@ import { ControlText } from '@app/components/ControlText';
 import { Icon } from '@app/components/Icon';
 import { ModalCard } from '@app/components/ModalCard';
 import { PressableView } from '@app/components/PressableView';
-import {
-  formatCount,
-  formatNumber,
-  joinDetails,
-  shortenMiddle,
-} from '@app/data/formatting';
+import { formatCount, formatNumber, joinDetails } from '@app/data/formatting';
 import { evaluateQuantity } from '@app/data/scanning/quantityInput';
 import type { ScanRow } from '@app/data/scanning/rows';
+import { truncateMiddle } from '@app/data/truncateMiddle';
 import { usePalette } from '@app/hooks/usePalette';
 import { FONTS, MAX_CONTROL_FONT_SCALE, METRICS } from '@app/theme';
 
@@ -86,7 +82,7 @@ export function QuantityKeypad({
     >
       <View>
         <ControlText variant="code" style={styles.centered}>
-          {shortenMiddle(row.code, MAX_VISIBLE_CODE_LENGTH)}
+          {truncateMiddle(row.code, MAX_VISIBLE_CODE_LENGTH)}
         </ControlText>
         <ControlText
           variant="detail"

@@ -7,8 +7,9 @@ import { PressableView } from '@app/components/PressableView';
 import { BADGE_APPEARANCES, StatusBadge } from '@app/components/StatusBadge';
 import type { Mode } from '@app/data/checklist';
 import { formatTimeWithSeconds } from '@app/data/dates';
-import { formatNumber, joinDetails, shortenMiddle } from '@app/data/formatting';
+import { formatNumber, joinDetails } from '@app/data/formatting';
 import type { ScanRow } from '@app/data/scanning/rows';
+import { truncateMiddle } from '@app/data/truncateMiddle';
 import { usePalette } from '@app/hooks/usePalette';
 import { METRICS } from '@app/theme';
 
@@ -45,19 +46,18 @@ function ScanEventRowView({
 }: ScanEventRowProps): ReactElement {
   const palette = usePalette();
   const status = row.ignored ? 'ignored' : row.result;
+  const visibleCode = truncateMiddle(row.code, MAX_VISIBLE_CODE_LENGTH);
   const details = formatRowDetails(row, mode);
   return (
     <View style={styles.row}>
       <PressableView
-        accessibilityLabel={`${row.code}, ${BADGE_APPEARANCES[status].label}, ${details}`}
+        accessibilityLabel={`${visibleCode}, ${details}, ${BADGE_APPEARANCES[status].label}`}
         accessibilityHint="Shows the actions for this scan"
         style={styles.scan}
         onPress={() => onPress(row)}
       >
         <View style={styles.texts}>
-          <ControlText variant="code">
-            {shortenMiddle(row.code, MAX_VISIBLE_CODE_LENGTH)}
-          </ControlText>
+          <ControlText variant="code">{visibleCode}</ControlText>
           <ControlText variant="detail" color="secondaryText" numberOfLines={2}>
             {details}
           </ControlText>

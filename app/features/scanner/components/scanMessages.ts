@@ -1,9 +1,10 @@
 import type { Mode } from '@app/data/checklist';
 import { formatDayAndTime, formatTime, isToday } from '@app/data/dates';
-import { formatCount, formatNumber, shortenMiddle } from '@app/data/formatting';
+import { formatCount, formatNumber } from '@app/data/formatting';
 import type { ScanTotals } from '@app/data/scan';
 import type { ScanRow } from '@app/data/scanning/rows';
 import { isCheckComplete } from '@app/data/scanTotals';
+import { truncateMiddle } from '@app/data/truncateMiddle';
 
 import type { ScanProblem } from '../slice';
 import type { ProblemText } from './ProblemBanner';
@@ -34,7 +35,7 @@ export function formatProgress(counted: number, expected: number): string {
 /** The text of the problem toast and of the screen reader's announcement. */
 export function formatScanOutcome(row: ScanRow): string {
   const resultName = row.ignored ? 'Ignored' : RESULT_NAMES[row.result];
-  return `${resultName}: ${shortenMiddle(row.code, MAX_INLINE_CODE_LENGTH)}`;
+  return `${resultName}: ${truncateMiddle(row.code, MAX_INLINE_CODE_LENGTH)}`;
 }
 
 function formatProblemTitle({ row, firstScannedAt }: ScanProblem): string {
@@ -58,9 +59,9 @@ export function formatProblem(problem: ScanProblem): ProblemText {
     title: formatProblemTitle(problem),
     code: row.code,
     detail: nearMatch
-      ? `List has ${shortenMiddle(nearMatch.code, MAX_INLINE_CODE_LENGTH)}: ${NEAR_MATCH_DIFFERENCES[nearMatch.difference]}`
+      ? `List has ${truncateMiddle(nearMatch.code, MAX_INLINE_CODE_LENGTH)}: ${NEAR_MATCH_DIFFERENCES[nearMatch.difference]}`
       : row.description &&
-        shortenMiddle(row.description, MAX_INLINE_DESCRIPTION_LENGTH),
+        truncateMiddle(row.description, MAX_INLINE_DESCRIPTION_LENGTH),
   };
 }
 

@@ -8,11 +8,12 @@ import { ListRow } from '@app/components/ListRow';
 import { NoticeRow } from '@app/components/NoticeRow';
 import { TextButton } from '@app/components/TextButton';
 import type { ChecklistEntry, Mode } from '@app/data/checklist';
-import { formatNumber, shortenMiddle } from '@app/data/formatting';
+import { formatNumber } from '@app/data/formatting';
 import type {
   ParsedChecklist,
   ReportedLine,
 } from '@app/data/lists/parseResult';
+import { truncateMiddle } from '@app/data/truncateMiddle';
 
 import { EntryRow } from '../EntryRow';
 
@@ -88,7 +89,7 @@ export function PreviewList({
     return (
       <ListRow
         accessible
-        title={shortenMiddle(row.text, MAX_LINE_TEXT_LENGTH)}
+        title={truncateMiddle(row.text, MAX_LINE_TEXT_LENGTH)}
         titleVariant="code"
         subtitle={`Line ${row.lineNo}: ${row.reason}`}
         subtitleColor={sectionKey === 'rejected' ? 'error' : 'secondaryText'}

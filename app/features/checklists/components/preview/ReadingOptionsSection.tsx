@@ -6,13 +6,13 @@ import type { MenuAction } from '@app/components/overlays/useActionMenu';
 import { useOverlays } from '@app/components/overlays/useOverlays';
 import { SwitchRow } from '@app/components/SwitchRow';
 import type { Mode } from '@app/data/checklist';
-import { shortenMiddle } from '@app/data/formatting';
 import type {
   ColumnSelection,
   ParseOptions,
   TextEncoding,
 } from '@app/data/lists/parseOptions';
 import type { ParsedChecklist } from '@app/data/lists/parseResult';
+import { truncateMiddle } from '@app/data/truncateMiddle';
 
 const MAX_LABEL_LENGTH = 20;
 const ENCODINGS: { encoding: TextEncoding; label: string }[] = [
@@ -61,7 +61,7 @@ export function ReadingOptionsSection({
   const { availableColumns, columns } = parsed;
 
   function formatColumnName(index: number): string {
-    return shortenMiddle(
+    return truncateMiddle(
       availableColumns[index]?.heading || `Column ${index + 1}`,
       MAX_LABEL_LENGTH,
     );
@@ -75,7 +75,7 @@ export function ReadingOptionsSection({
       });
     const columnActions = availableColumns.map(
       ({ sample }, index): MenuAction => ({
-        label: `${formatColumnName(index)}${sample && `: ${shortenMiddle(sample, MAX_LABEL_LENGTH)}`}`,
+        label: `${formatColumnName(index)}${sample && `: ${truncateMiddle(sample, MAX_LABEL_LENGTH)}`}`,
         icon: columns?.[role] === index ? 'radiobox-marked' : 'radiobox-blank',
         onSelect: () => selectColumn(index),
       }),

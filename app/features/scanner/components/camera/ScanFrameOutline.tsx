@@ -1,5 +1,5 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { ControlText } from '@app/components/ControlText';
 import { DARK_PALETTE, METRICS, SCRIM_COLOR } from '@app/theme';
@@ -29,37 +29,45 @@ export function ScanFrameOutline({
   const { x, y, width, height } = useCameraLayout().scanFrame;
   const scrimColor = signal === 'success' ? SUCCESS_SCRIM_COLOR : SCRIM_COLOR;
   return (
-    <View
-      testID={`scan-frame-${signal}`}
-      style={[
-        styles.frame,
-        { left: x, top: y, width, height },
-        {
-          borderColor: BORDER_COLORS[signal],
-          boxShadow: `0 0 0 400px ${scrimColor}`,
-        },
-      ]}
-    >
-      {isStarting && (
-        <>
-          <ActivityIndicator aria-hidden color={DARK_PALETTE.onFill} />
-          <ControlText variant="detail" color="onFill">
-            Starting the camera…
-          </ControlText>
-        </>
-      )}
+    <View style={styles.overlay}>
+      <View style={{ backgroundColor: scrimColor, height: y }} />
+      <View style={styles.frameRow}>
+        <View
+          testID={`scan-frame-${signal}`}
+          style={[
+            styles.frame,
+            { marginLeft: x, width, height },
+            // The shadow tints the sides and follows the rounded corners.
+            {
+              borderColor: BORDER_COLORS[signal],
+              boxShadow: `0 0 0 ${x + height}px ${scrimColor}`,
+            },
+          ]}
+        >
+          {isStarting && (
+            <>
+              <ActivityIndicator aria-hidden color={DARK_PALETTE.onFill} />
+              <ControlText variant="detail" color="onFill">
+                Starting the camera…
+              </ControlText>
+            </>
+          )}
+        </View>
+      </View>
+      <View style={[styles.bottomScrim, { backgroundColor: scrimColor }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  frameRow: { overflow: 'hidden' },
   frame: {
     alignItems: 'center',
     borderRadius: 18,
     borderWidth: 3,
     gap: METRICS.gap,
     justifyContent: 'center',
-    pointerEvents: 'none',
-    position: 'absolute',
   },
+  bottomScrim: { flex: 1 },
 });
