@@ -39,9 +39,9 @@ test('decoded barcodes give FAIL with the missing, repeated and unlisted serial 
     createListFile('Order.txt', ['# Order 1', 'SN-1001', 'SN-1002', 'SN-1003']),
   );
 
-  await expect(phone.getButton('Not on the list, SN-9999')).toBeVisible(
-    VIDEO_TIMEOUT,
-  );
+  await expect(
+    phone.getButton('Not on the list, SN-9999, Dismiss'),
+  ).toBeVisible(VIDEO_TIMEOUT);
   await expectCounter(phone, '2 / 3 matched');
   await phone.finishCheck();
 

@@ -27,7 +27,7 @@ test('of 40 laptops, only the missing one fails the check', async ({
 
   await test.step('ignore the model barcode on every carton', async () => {
     await panel.holdLabel(MODEL_CODE);
-    await phone.tapButton(new RegExp(`^${MODEL_CODE}, Not on list`, 'i'));
+    await phone.tapButton(new RegExp(`^${MODEL_CODE}, `));
     await phone.selectMenuItem('Ignore this code in this check');
     await phone.tapButton('Ignore code');
     await expect(phone.getByRole('tab', 'Problems 0')).toBeVisible();
@@ -36,7 +36,7 @@ test('of 40 laptops, only the missing one fails the check', async ({
   await test.step('scan a wrong carton and 39 laptops', async () => {
     await panel.holdLabel(WRONG_CARTON_CODE);
     await expect(
-      phone.getButton(`Not on the list, ${WRONG_CARTON_CODE}`),
+      phone.getButton(`Not on the list, ${WRONG_CARTON_CODE}, Dismiss`),
     ).toBeVisible();
     const deliveredCodes = SERIAL_NUMBERS.filter(code => code !== MISSING_CODE);
     for (const [index, code] of deliveredCodes.entries()) {
