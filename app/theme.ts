@@ -80,7 +80,8 @@ export const FONTS = {
   medium: 'Inter-Medium',
   semiBold: 'Inter-SemiBold',
   bold: 'Inter-Bold',
-  code: 'JetBrainsMono-Medium',
+  /** The variant without ligatures, which would merge `--` or `->` in a code. */
+  code: 'JetBrainsMonoNL-Medium',
 };
 
 export const METRICS = {

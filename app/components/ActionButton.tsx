@@ -1,5 +1,5 @@
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { usePalette } from '@app/hooks/usePalette';
 import { type ColorName, FILL_COLORS, METRICS } from '@app/theme';
@@ -54,12 +54,11 @@ export function ActionButton({
 }
 
 const styles = StyleSheet.create({
+  // No flexGrow: in a column of automatic height, Yoga would give it all available height.
   button: {
     alignItems: 'center',
     borderRadius: 14,
     flexDirection: 'row',
-    flexGrow: 1,
-    flexShrink: 1,
     gap: 6,
     justifyContent: 'center',
     minHeight: METRICS.buttonHeight,

@@ -1,5 +1,5 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { usePalette } from '@app/hooks/usePalette';
 import { type ColorName, FONTS, MAX_FONT_SCALE } from '@app/theme';
@@ -71,7 +71,6 @@ export const TEXT_VARIANTS = StyleSheet.create({
     fontSize: 16,
     lineHeight: 22,
     letterSpacing: -0.3,
-    fontVariant: ['no-contextual'],
   },
 });
 

@@ -1,5 +1,5 @@
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import type { ReactElement, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { usePalette } from '@app/hooks/usePalette';
 import { FONTS, MAX_FONT_SCALE, METRICS } from '@app/theme';
@@ -55,6 +55,5 @@ const styles = StyleSheet.create({
   code: {
     fontFamily: FONTS.code,
     fontSize: 16,
-    fontVariant: ['no-contextual'],
   },
 });

@@ -45,13 +45,12 @@ export function ConfirmDialog({
       <AppText variant="callout" color="secondaryText" style={styles.message}>
         {message}
       </AppText>
-      <ButtonRow>
+      <ButtonRow isStacked={buttons.length > 2}>
         {buttons.map(button => (
           <ActionButton
             key={button.label}
             label={button.label}
             variant={button.variant}
-            style={buttons.length > 2 ? styles.stackedButton : styles.button}
             onPress={() => closeDialog(button.onPress)}
           />
         ))}
@@ -62,6 +61,4 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   message: { marginBottom: 8 },
-  button: { minWidth: '40%' },
-  stackedButton: { width: '100%' },
 });

@@ -14,7 +14,7 @@ import { useOverlays } from './overlays/useOverlays';
 
 interface ModalCardProps {
   label: string;
-  /** `bottom` keeps the card within reach of a thumb. */
+  /** `bottom` suits one-handed use. */
   position?: 'center' | 'bottom';
   /** Called for a tap outside the card and for the Android back button. */
   onDismiss(): void;
@@ -46,7 +46,11 @@ export function ModalCard({
         ]}
         onDismiss={onDismiss}
       >
-        <ScrollView alwaysBounceVertical={false}>
+        {/* Without `always`, a keyboard scanner's focused field makes it capture every tap. */}
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="always"
+        >
           <View role="dialog" aria-label={label} style={styles.content}>
             {children}
           </View>

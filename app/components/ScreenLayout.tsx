@@ -22,7 +22,7 @@ interface ScreenLayoutProps {
   headerRight?: ReactElement;
   /** Stays above the scrolling content, such as a search field. */
   toolbar?: ReactNode;
-  /** The main buttons. They make room for the keyboard while it is open. */
+  /** The main buttons. They are hidden while the on-screen keyboard is open. */
   footer?: ReactNode;
 }
 

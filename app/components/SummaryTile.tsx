@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatNumber } from '@app/data/formatting';
 import { usePalette } from '@app/hooks/usePalette';
-import { MAX_FONT_SCALE, METRICS, type Tone } from '@app/theme';
+import { METRICS, type Tone } from '@app/theme';
 
 import { AppText } from './AppText';
 import { ControlText } from './ControlText';
@@ -12,8 +12,8 @@ import { PressableView } from './PressableView';
 
 /** Longer numbers use a smaller font to fit the tile. */
 const MAX_LARGE_NUMBER = 9_999;
-/** It grows with the font scale, so that large text gets one column. */
-const MIN_TILE_WIDTH = 110;
+/** From this font scale on, the tiles stand in one column. */
+const SINGLE_COLUMN_FONT_SCALE = 1.35;
 
 interface SummaryTileProps {
   icon: IconName;
@@ -41,10 +41,8 @@ export function SummaryTile({
       accessibilityLabel={`${label}: ${formatNumber(count)}`}
       style={[
         styles.tile,
-        {
-          backgroundColor: palette.surface,
-          minWidth: MIN_TILE_WIDTH * Math.min(fontScale, MAX_FONT_SCALE),
-        },
+        { backgroundColor: palette.surface },
+        fontScale >= SINGLE_COLUMN_FONT_SCALE && styles.fullWidthTile,
       ]}
       onPress={onPress}
     >
@@ -91,6 +89,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
+  fullWidthTile: { flexBasis: '100%' },
   topRow: {
     alignItems: 'center',
     flexDirection: 'row',

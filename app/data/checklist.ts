@@ -35,3 +35,7 @@ export interface ChecklistEntry {
   lineNo: number;
   description?: string;
 }
+
+export function countUnits(entries: readonly ChecklistEntry[]): number {
+  return entries.reduce((sum, entry) => sum + entry.expectedQty, 0);
+}

@@ -1,4 +1,8 @@
-import type { Checklist, ChecklistEntry } from '@app/data/checklist';
+import {
+  type Checklist,
+  type ChecklistEntry,
+  countUnits,
+} from '@app/data/checklist';
 import type { KeyValueStorage } from '@app/modules/storage';
 
 import {
@@ -23,10 +27,6 @@ export type Revision = RevisionReference &
 export function getCurrentRevision(checklist: Checklist): Revision {
   const { id, revisionId, entryCount, unitCount } = checklist;
   return { checklistId: id, revisionId, entryCount, unitCount };
-}
-
-export function countUnits(entries: readonly ChecklistEntry[]): number {
-  return entries.reduce((sum, entry) => sum + entry.expectedQty, 0);
 }
 
 export function assertEntriesMatch(

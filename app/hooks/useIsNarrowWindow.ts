@@ -4,7 +4,7 @@ import { MAX_CONTROL_FONT_SCALE } from '@app/theme';
 
 const NARROW_WINDOW_WIDTH = 360;
 
-/** Returns whether controls are short of room, through a small screen or large text. */
+/** Returns whether the window's width is small relative to the controls' font size. */
 export function useIsNarrowWindow(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return (

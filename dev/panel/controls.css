@@ -24,7 +24,7 @@ input[type='text'] {
   flex: 1;
   min-width: 120px;
   background: none;
-  font-family: JetBrainsMono-Medium, monospace;
+  font-family: JetBrainsMonoNL-Medium, monospace;
 }
 
 input::placeholder {
@@ -58,7 +58,7 @@ button.destructive {
 
 .label-button code {
   font:
-    13px JetBrainsMono-Medium,
+    13px JetBrainsMonoNL-Medium,
     monospace;
 }
 

@@ -3,7 +3,8 @@ import { decodeChecklistFile } from '@app/data/lists/checklistFile';
 import { parseChecklist } from '@app/data/lists/parseChecklist';
 import type { ParsedChecklist } from '@app/data/lists/parseResult';
 import type { LogRecord, ScanEvent } from '@app/data/scan';
-import { CameraFilter } from '@app/data/scanning/CameraFilter';
+import type { CameraFilter } from '@app/data/scanning/CameraFilter';
+import { createCameraFilter } from '@app/data/scanning/createCameraFilter';
 import { countCategories, getVerdict } from '@app/data/scanning/results';
 import { ScanCounter } from '@app/data/scanning/ScanCounter';
 import type { ResultLine, Verdict } from '@app/data/session';
@@ -68,11 +69,7 @@ function createLogRecord(
 }
 
 function applySteps(counter: ScanCounter, steps: readonly Step[]): void {
-  const filter = new CameraFilter({
-    getCooldownMs: () => DEFAULT_SETTINGS.cooldownMs,
-    findEntryCode: barcode => counter.matcher.findEntryCode(barcode),
-    isIgnored: barcode => counter.isIgnored(barcode.code),
-  });
+  const filter = createCameraFilter(counter, () => DEFAULT_SETTINGS.cooldownMs);
   for (const step of steps) {
     const record = createLogRecord(step, counter, filter);
     if (record !== null) {

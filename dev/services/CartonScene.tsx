@@ -1,5 +1,5 @@
-import { StyleSheet, Text, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 
 import type { CameraViewProps } from '@app/modules/camera';
 
@@ -94,5 +94,9 @@ const styles = StyleSheet.create({
   },
   bars: { flex: 1, flexDirection: 'row' },
   bar: { backgroundColor: '#111114' },
-  text: { color: '#111114', fontFamily: 'JetBrainsMono-Medium', fontSize: 10 },
+  text: {
+    color: '#111114',
+    fontFamily: 'JetBrainsMonoNL-Medium',
+    fontSize: 10,
+  },
 });

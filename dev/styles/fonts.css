@@ -24,9 +24,9 @@
 }
 
 @font-face {
-  font-family: JetBrainsMono-Medium;
+  font-family: JetBrainsMonoNL-Medium;
   font-weight: 100 900;
-  src: url('../../assets/fonts/JetBrainsMono-Medium.ttf');
+  src: url('../../assets/fonts/JetBrainsMonoNL-Medium.ttf');
 }
 
 @font-face {

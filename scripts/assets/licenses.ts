@@ -91,7 +91,7 @@ function listComponentsOutsideNpm(): LicensedComponent[] {
     },
     {
       name: 'JetBrains Mono',
-      version: '2.211',
+      version: '2.242',
       license: 'OFL-1.1',
       text: readTextFile('assets/font-licenses/JetBrainsMono.txt'),
     },

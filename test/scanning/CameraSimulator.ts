@@ -1,4 +1,4 @@
-import { CameraFilter } from '@app/data/scanning/CameraFilter';
+import { createCameraFilter } from '@app/data/scanning/createCameraFilter';
 
 import { createCounter } from './counterBuilders';
 
@@ -18,11 +18,7 @@ export class CameraSimulator {
 
   constructor(listedCodes) {
     this.counter = createCounter('serial', listedCodes);
-    this.filter = new CameraFilter({
-      getCooldownMs: () => this.cooldownMs,
-      findEntryCode: barcode => this.counter.matcher.findEntryCode(barcode),
-      isIgnored: barcode => this.counter.isIgnored(barcode.code),
-    });
+    this.filter = createCameraFilter(this.counter, () => this.cooldownMs);
   }
 
   /** Each item is a barcode, or the code of a centered barcode. */

@@ -63,6 +63,7 @@ beforeEach(async () => {
 test('the camera is off, and the field opens no on-screen keyboard', () => {
   expect(screen.UNSAFE_queryByType(services.camera.CameraView)).toBeNull();
   expect(getField()).toHaveProp('showSoftInputOnFocus', false);
+  fireEvent(getField(), 'focus');
   expectText('Ready for the scanner');
 });
 
@@ -120,6 +121,7 @@ test('the field takes the focus back when the keypad closes', async () => {
 
   await pressButton('Cancel');
 
+  fireEvent(getField(), 'focus');
   expectText('Ready for the scanner');
   expect(TextInput.prototype.focus).toHaveBeenCalled();
 });
@@ -138,5 +140,13 @@ test('the input mode survives a relaunch', async () => {
 
   await pressButton(/^Resume Shipment/);
 
+  fireEvent(getField(), 'focus');
   expectText('Ready for the scanner');
+});
+
+test('the panel does not say Ready while the field lacks the focus', () => {
+  fireEvent(getField(), 'focus');
+  fireEvent(getField(), 'blur');
+
+  expectText('One moment…');
 });

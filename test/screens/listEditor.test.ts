@@ -12,8 +12,10 @@ import {
   launchSeededApp,
   navigateBack,
   pressButton,
+  runEvent,
   scanLabels,
   selectMenuAction,
+  selectScanMode,
   typeText,
 } from './driver';
 
@@ -109,6 +111,47 @@ describe('typing', () => {
 });
 
 describe('Add by scanning', () => {
+  test('a label that was visible beside the scan frame is added next', async () => {
+    const { camera } = await openNewList();
+    await pressButton('Add by scanning');
+    const center = { x: 0.5, y: 1.6 };
+
+    await runEvent(() => camera.showLabels(['A1', { code: 'A2', center }]));
+    await advanceTime(600);
+    await runEvent(() => camera.showLabels(['A2', { code: 'A1', center }]));
+    await advanceTime(600);
+
+    expectText('2 codes scanned');
+  });
+
+  test('a keyboard scanner adds one code after another', async () => {
+    await openNewList();
+    await pressButton('Add by scanning');
+    await selectScanMode('Keyboard scanner');
+    const field = screen.getByLabelText('Keyboard scanner input');
+
+    await runEvent(() => {
+      field.props.onSubmitEditing({ nativeEvent: { text: 'A1' } });
+      field.props.onSubmitEditing({ nativeEvent: { text: 'A1A2' } });
+    });
+    await pressButton('Done');
+
+    expect(getEditorText().trim()).toBe('A1\nA2');
+  });
+
+  test('Tap to scan adds one unit for each tap', async () => {
+    const { camera } = await openNewList('Quantity Check');
+    await pressButton('Add by scanning');
+    await selectScanMode('Tap to scan');
+    await runEvent(() => camera.showLabels(['X']));
+    await advanceTime(600);
+
+    await pressButton('Scan');
+    await advanceTime(100);
+
+    expectText('× 1');
+  });
+
   test('a repeated serial number is reported and not added', async () => {
     const services = await openNewList();
     await pressButton('Add by scanning');

@@ -187,7 +187,7 @@ describe('recount', () => {
     expect(getButton('Undo last scan')).toBeDisabled();
   });
 
-  test('passes after the earlier problem is undone, and keeps the first result', async () => {
+  test('passes after the earlier problem is undone', async () => {
     await startRecount();
 
     await enterCodes('Y', 'Y');
@@ -196,9 +196,14 @@ describe('recount', () => {
     await selectMenuAction('Undo this scan');
     await finishCheck();
     expectText('PASS', 'Carried over', 'Recount of');
+  });
 
-    await pressButton('Back to home');
-    expectText('PASS', 'FAIL');
+  test('keeps the first result', async () => {
+    await startRecount();
+
+    await pressButton('Back');
+
+    expectText('IN PROGRESS', 'FAIL');
   });
 });
 

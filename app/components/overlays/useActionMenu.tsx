@@ -8,7 +8,7 @@ import { FONTS } from '@app/theme';
 
 import { Icon, type IconName } from '../Icon';
 
-export interface MenuAction {
+export interface ActionMenuItem {
   label: string;
   icon: IconName;
   isDestructive?: boolean;
@@ -19,7 +19,7 @@ export interface ActionMenu {
   title?: string;
   message?: string;
   /** `false` items are left out, so that a caller can write `condition && action`. */
-  actions: (MenuAction | false)[];
+  actions: (ActionMenuItem | false)[];
 }
 
 interface ActionMenuControls {
@@ -27,7 +27,7 @@ interface ActionMenuControls {
   showActionMenu(menu: ActionMenu): void;
 }
 
-const CANCEL_ACTION: MenuAction = { label: 'Cancel', icon: 'close' };
+const CANCEL_ACTION: ActionMenuItem = { label: 'Cancel', icon: 'close' };
 
 /** Shows the system action sheet on iOS, and a themed bottom sheet elsewhere. */
 export function useActionMenu(): ActionMenuControls {

@@ -1,4 +1,4 @@
-import { addScannedCode } from './addScannedCode';
+import { addScannedCode, resolveScannedCode } from './addScannedCode';
 
 const SERIAL = { mode: 'serial', quantitySeparator: 'auto' };
 const QUANTITY = { mode: 'quantity', quantitySeparator: 'auto' };
@@ -110,5 +110,30 @@ describe('addScannedCode', () => {
       outcome: 'refused',
       reason: expect.stringMatching(reasonPattern),
     });
+  });
+});
+
+describe('resolveScannedCode', () => {
+  const GS1_LABEL = { code: ']C1010400638133393121SN1', symbology: 'code-128' };
+
+  test.each([
+    ['a listed serial number in a GS1 label', 'serial', 'SN1', 'SN1'],
+    [
+      'a listed GTIN in a GS1 label',
+      'quantity',
+      '4006381333931,1',
+      '4006381333931',
+    ],
+    ['the GTIN of a new product', 'quantity', '', '04006381333931'],
+    [
+      'the whole label of a new serial number',
+      'serial',
+      '',
+      '010400638133393121SN1',
+    ],
+  ])('returns %s', (_title, mode, text, expectedCode) => {
+    expect(
+      resolveScannedCode(text, GS1_LABEL, { mode, quantitySeparator: 'auto' }),
+    ).toBe(expectedCode);
   });
 });

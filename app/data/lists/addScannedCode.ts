@@ -1,7 +1,12 @@
 import type { ChecklistEntry } from '../checklist';
 import { trimCode } from '../codeText';
 import { formatNumber } from '../formatting';
+import { toGtin14 } from '../gtin';
 import { MAX_CODE_LENGTH, MAX_ENTRY_COUNT, MAX_QUANTITY } from '../limits';
+import { cleanScannedValue } from '../scanning/cleanScannedValue';
+import { CodeMatcher, type ScannedValue } from '../scanning/CodeMatcher';
+import { EntryIndex } from '../scanning/EntryIndex';
+import { parseGs1Identifiers } from '../scanning/gs1';
 import { readCellValues, splitRawCells } from './cells';
 import { REPLACEMENT_CHARACTER } from './codes';
 import { formatCodeCell } from './formatCell';
@@ -117,6 +122,30 @@ function incrementRow(
     cells.join(separator),
     ...lines.slice(lastIndex + 1),
   ];
+}
+
+/**
+ * Returns the code that `scannedValue` stands for in the list `text`: that of the
+ * entry which a check would count it for, or else the code of a new entry.
+ */
+export function resolveScannedCode(
+  text: string,
+  scannedValue: ScannedValue,
+  options: FormatOptions,
+): string {
+  const { entries } = readListOnce(text, options).collector;
+  const entryCode = new CodeMatcher(
+    options.mode,
+    new EntryIndex(entries),
+  ).findEntryCode(scannedValue);
+  // Cartons of one product differ in the rest of their GS1 label, such as the lot.
+  const gtin =
+    options.mode === 'quantity'
+      ? parseGs1Identifiers(scannedValue.code)?.gtin
+      : null;
+  return (
+    entryCode ?? toGtin14(gtin ?? '') ?? cleanScannedValue(scannedValue.code)
+  );
 }
 
 /** Adds one unit of `scannedCode` to the list `text`, and leaves all other lines as they are. */

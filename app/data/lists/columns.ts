@@ -44,7 +44,14 @@ function rankCodeColumn(
   return isLineNumberSequence(values) ? rank + LINE_NUMBER_PENALTY : rank;
 }
 
-/** Chooses the columns of a table. `quantity` is `null` unless exactly one heading qualifies. */
+/** Returns `null` unless exactly one of `headings` qualifies. */
+export function findQuantityColumn(headings: readonly string[]): number | null {
+  return headings.filter(isQuantityHeading).length === 1
+    ? headings.findIndex(isQuantityHeading)
+    : null;
+}
+
+/** Chooses the columns of a table. */
 export function detectColumns(
   headings: readonly string[],
   sampleRows: Rows,
@@ -64,13 +71,9 @@ export function detectColumns(
       getDescriptionRank(heading) === -1,
   );
   const code = findBestRankIndex(codeRanks) ?? Math.max(firstOtherColumn, 0);
-  const hasOneQuantityColumn = headings.filter(isQuantityHeading).length === 1;
   return {
     code,
-    quantity:
-      mode === 'quantity' && hasOneQuantityColumn
-        ? headings.findIndex(isQuantityHeading)
-        : null,
+    quantity: mode === 'quantity' ? findQuantityColumn(headings) : null,
     description: findBestRankIndex(
       headings.map((heading, column) =>
         column === code ? -1 : getDescriptionRank(heading),

@@ -51,9 +51,9 @@ const QUANTITY = createPattern(
   'count|onhand|instock|stock|qnty|qte|qté|quantit[eé]|cantidad',
   '(?:bestell|liefer)?menge|anzahl|stück|aantal|ilość|количество|колво',
 );
-/** A pack size or a limit, which is not the quantity to expect. */
+/** A pack size, a limit or a quantity that is not in the shipment. */
 const QUANTITY_EXCLUSION =
-  /(?:qty|quantity)per|^(?:min|max|reorder|pack(?!ed)|inner)|price|cost/;
+  /(?:qty|quantity)per|^(?:min|max|reorder|pack(?!ed)|inner|case|carton|box|pallet)|backorder|cancel|price|cost/;
 
 const DESCRIPTIONS = [
   createPattern(
@@ -103,6 +103,15 @@ export function getDescriptionRank(heading: string): number {
 
 export function isCodeHeading(heading: string): boolean {
   return getCodeRank(heading, 'serial') !== -1;
+}
+
+/** Whether `headings` has several columns of serial numbers, as a list printed in columns does. */
+export function hasSeveralSerialColumns(headings: readonly string[]): boolean {
+  return (
+    headings.filter(
+      heading => getRank([SERIAL], heading.replace(/\d+$/, '')) !== -1,
+    ).length > 1
+  );
 }
 
 export function isSerialHeading(heading: string): boolean {

@@ -1,6 +1,11 @@
 import { trimCode } from '../codeText';
 import { readCellValues } from './cells';
-import { detectColumns, getUsualCellCount, listColumns } from './columns';
+import {
+  detectColumns,
+  findQuantityColumn,
+  getUsualCellCount,
+  listColumns,
+} from './columns';
 import { findHeaderRow, type HeaderRow } from './headerRow';
 import { findLineIndexes, isDataLine } from './lines';
 import type { ColumnSelection, ParseOptions } from './parseOptions';
@@ -20,6 +25,8 @@ export interface TableLayout {
   columnCount: number;
   /** The number of cells in most rows, empty trailing ones included. */
   usualCellCount: number;
+  /** In a serial table, the only quantity column. A row with 0 in it is not being shipped. */
+  serialQuantityColumn: number | null;
 }
 
 /** The structure of a list's text, derived from its first lines and the options. */
@@ -71,6 +78,8 @@ function createTableLayout(
         ? Math.max(usualCellCount, (columns.description ?? 0) + 1)
         : Infinity),
     usualCellCount,
+    serialQuantityColumn:
+      mode === 'serial' ? findQuantityColumn(headings ?? []) : null,
   };
 }
 

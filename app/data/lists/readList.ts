@@ -1,6 +1,7 @@
 import { trimCode } from '../codeText';
 import { REPLACEMENT_CHARACTER } from './codes';
 import { EntryCollector } from './EntryCollector';
+import { hasSeveralSerialColumns } from './headings';
 import { detectLayout, type ListLayout } from './layout';
 import { splitLines } from './lines';
 import type { ParseOptions } from './parseOptions';
@@ -23,11 +24,17 @@ export interface ListDocument {
 }
 
 function getColumnError(
-  { table }: ListLayout,
-  { mode }: ParseOptions,
+  { header, table }: ListLayout,
+  { columns, mode }: ParseOptions,
 ): string | null {
-  if (table === null || mode === 'serial') {
+  if (table === null) {
     return null;
+  }
+  if (mode === 'serial') {
+    return columns === undefined &&
+      hasSeveralSerialColumns(header?.headings ?? [])
+      ? 'Several columns hold serial numbers, and only one is checked. Choose the code column, or put all serial numbers in one column.'
+      : null;
   }
   if (table.columns.quantity === null) {
     return 'Choose the quantity column. The headings don’t single out one column with the quantities to expect.';

@@ -32,6 +32,8 @@ export const REJECTION_REASONS = {
     'A spreadsheet shortened this code and lost digits. Format the column as Text, enter the codes again and save.',
   codeSpreadsheetError:
     'The cell holds a spreadsheet error instead of a code. Correct the formula and save again.',
+  serialNotShipped:
+    'The quantity of this item is 0, so it is not expected. Delete the row, or set its quantity to 1.',
   missingQuantity: `The quantity is missing. Add a whole number ${QUANTITY_RANGE} after the code, as in A100,5.`,
   missingSeparator:
     'No quantity was found, because the line does not use the expected separator. Add the quantity, or check “Quantity separator” in Settings.',

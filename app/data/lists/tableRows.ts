@@ -8,6 +8,7 @@ import { REJECTION_REASONS, SKIP_REASONS } from './reasons';
 import { findRowEnd, getQuoteState, spansSeveralRows } from './rowBoundaries';
 import { parseComplexRows, type Row, splitSimpleRow } from './tableCells';
 
+const ZERO = /^0+(?:[.,]0+)?$/;
 const LINE_BREAKS = /\n+/g;
 /** The cells of a batch are freed before the garbage collector has to move them. */
 const ROWS_PER_BATCH = 500;
@@ -54,7 +55,10 @@ function readRow(
     descriptionCell = descriptionCell.replace(LINE_BREAKS, ' ');
   }
   if (columns.quantity === null) {
-    return collector.addRow(lineNo, codeCell, 1, descriptionCell);
+    const quantityCell = getCell(cells, table.serialQuantityColumn);
+    return quantityCell[0] === '0' && ZERO.test(quantityCell)
+      ? REJECTION_REASONS.serialNotShipped
+      : collector.addRow(lineNo, codeCell, 1, descriptionCell);
   }
   const quantityCell = getCell(cells, columns.quantity);
   if (

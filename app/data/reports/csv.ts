@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import type { FinishedSession } from '../session';
-import { createReportFileName, type Report } from './report';
+import { createReportFileName, type TextFile } from './report';
 
 export type CsvRow = (string | number)[];
 
@@ -72,7 +72,7 @@ export function createCsvFile<Item extends { carried?: true }>(
   session: FinishedSession,
   title: string,
   content: CsvContent<Item>,
-): Report {
+): TextFile {
   const fullContent =
     session.recountOf === null ? content : addCarriedColumn(content);
   return {

@@ -1,6 +1,6 @@
 import type { FinishedSession, ResultLine } from '../session';
 import { createCsvFile, type CsvRow, toTextCell } from './csv';
-import type { Report } from './report';
+import type { TextFile } from './report';
 import { CATEGORY_LABELS, getAllSections } from './sections';
 import { getSummaryFields } from './summary';
 
@@ -28,7 +28,7 @@ function createLineRow(line: ResultLine): CsvRow {
 export function createCsvReport(
   session: FinishedSession,
   lines: readonly ResultLine[],
-): Report {
+): TextFile {
   const summaryRows = getSummaryFields(session, lines).map(([label, value]) => [
     label,
     typeof value === 'string' ? toTextCell(value) : value,

@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import type { FinishedSession } from '../session';
 import { sanitizeFileName } from './fileName';
 
-export interface Report {
+export interface TextFile {
   fileName: string;
   mimeType: string;
   /** The text in pieces, which may be computed on demand. */

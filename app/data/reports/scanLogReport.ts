@@ -2,7 +2,7 @@ import type { ScanEvent } from '../scan';
 import type { FinishedSession } from '../session';
 import { createCsvFile, type CsvRow, toBooleanCell, toTextCell } from './csv';
 import { createIsoTimeFormatter } from './isoTime';
-import type { Report } from './report';
+import type { TextFile } from './report';
 import { CATEGORY_LABELS } from './sections';
 
 const HEADINGS = [
@@ -38,7 +38,7 @@ function createEventRow(event: ScanEvent, time: string): CsvRow {
 export function createScanLogReport(
   session: FinishedSession,
   events: readonly ScanEvent[],
-): Report {
+): TextFile {
   const formatTime = createIsoTimeFormatter();
   return createCsvFile(session, 'scan log', {
     summaryRows: [],

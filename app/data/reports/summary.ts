@@ -7,7 +7,7 @@ import { CATEGORY_LABELS } from './sections';
 
 export type SummaryField = [label: string, value: string | number];
 
-function formatTime(timestampMs: number): string {
+function formatTimestamp(timestampMs: number): string {
   return dayjs(timestampMs).format('YYYY-MM-DD HH:mm:ss [UTC]Z');
 }
 
@@ -20,7 +20,7 @@ function getRecountFields(
   }
   const { sessionId, startedAt } = recountOf;
   return [
-    ['Recount of', `Check ${sessionId}, started ${formatTime(startedAt)}`],
+    ['Recount of', `Check ${sessionId}, started ${formatTimestamp(startedAt)}`],
     ['Lines carried over', lines.filter(line => line.carried).length],
   ];
 }
@@ -36,8 +36,8 @@ export function getSummaryFields(
     ['Mode', MODE_NAMES[mode]],
     ['Verdict', session.verdict.toUpperCase()],
     ['Rejected list lines (not checked)', rejectedLineCount || ''],
-    ['Started', formatTime(session.startedAt)],
-    ['Finished', formatTime(session.finishedAt)],
+    ['Started', formatTimestamp(session.startedAt)],
+    ['Finished', formatTimestamp(session.finishedAt)],
     ['Reference', session.reference],
     ['Checked by', session.checkedBy],
     ['Note', session.note],

@@ -1,6 +1,6 @@
 import { formatDifference, formatNumber } from '../formatting';
 import type { FinishedSession, ResultLine } from '../session';
-import { createReportFileName, type Report } from './report';
+import { createReportFileName, type TextFile } from './report';
 import {
   CATEGORY_LABELS,
   getExceptionSections,
@@ -51,7 +51,7 @@ function formatSection({ category, lines }: ReportSection): string[] {
 export function createTextReport(
   session: FinishedSession,
   lines: readonly ResultLine[],
-): Report {
+): TextFile {
   const textLines = [
     'Tallydock report',
     '',

@@ -20,7 +20,7 @@ export interface Track {
   recordedAtMs: number;
   /** Set from a recorded scan until the code has been out of view long enough. */
   isHeld: boolean;
-  /** The other unlisted barcode that raised the alarm during the current appearance. */
+  /** The other unlisted barcode that was recorded during the current appearance. */
   suppressedBy: Barcode | null;
 }
 

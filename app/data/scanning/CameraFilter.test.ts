@@ -188,3 +188,11 @@ describe('pause', () => {
     expect(camera.sendFrame('U1').recordedCodes).toEqual([]);
   });
 });
+
+test('does not report a suppressed code as held, because it was not counted', () => {
+  const simulator = new CameraSimulator(['L1']);
+  simulator.showBarcodes(500, 'U1', createBarcode('U2', 1.6));
+  simulator.showBarcodes(500, 'U2');
+
+  expect(simulator.isHeld).toBe(false);
+});

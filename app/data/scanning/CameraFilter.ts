@@ -63,7 +63,7 @@ export class CameraFilter {
         this.markRecorded(candidate, timestampMs);
         return { scan: barcode, isHeld: false };
       }
-      if (this.isAlreadyCounted(track)) {
+      if (track.isHeld) {
         this.heldCandidateAtMs = nowMs;
       }
     }
@@ -139,7 +139,8 @@ export class CameraFilter {
       );
     }
     if (
-      this.isAlreadyCounted(track) ||
+      track.isHeld ||
+      this.isSuppressed(track) ||
       timestampMs - track.recordedAtMs < this.options.getCooldownMs()
     ) {
       return false;
@@ -150,11 +151,9 @@ export class CameraFilter {
     );
   }
 
-  /** An alarm stops covering the label's other barcodes once its own code is ignored. */
-  private isAlreadyCounted({ isHeld, suppressedBy }: Track): boolean {
-    return (
-      isHeld || (suppressedBy !== null && !this.options.isIgnored(suppressedBy))
-    );
+  /** A recorded unlisted scan suppresses the other tracks in view, unless its own code is ignored. */
+  private isSuppressed({ suppressedBy }: Track): boolean {
+    return suppressedBy !== null && !this.options.isIgnored(suppressedBy);
   }
 
   /** Whether the unlisted `track` is neither a misread nor part of a listed label. */

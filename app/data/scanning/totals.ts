@@ -1,14 +1,11 @@
-import type { ChecklistEntry, Mode } from '../checklist';
+import { type ChecklistEntry, countUnits, type Mode } from '../checklist';
 import type { ScanTotals } from '../scan';
 import type { Tally } from './tally';
 
 export function createInitialTotals(
   entries: readonly ChecklistEntry[],
 ): ScanTotals {
-  const expectedUnitCount = entries.reduce(
-    (sum, entry) => sum + entry.expectedQty,
-    0,
-  );
+  const expectedUnitCount = countUnits(entries);
   return {
     entryCount: entries.length,
     expectedUnitCount,

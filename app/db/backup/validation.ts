@@ -3,7 +3,7 @@ import { getVerdict } from '@app/data/scanning/results';
 import { DamagedDataError } from '../errors';
 import { assertResultLinesMatch } from '../resultLines';
 import { assertEntriesMatch, getCurrentRevision } from '../revisions';
-import { replayLog } from '../scanLog';
+import { replayLog } from '../sessionData';
 import type { BackupItem, RevisionItem } from './format';
 
 export type OwnerItem = Exclude<BackupItem, RevisionItem>;

@@ -4,6 +4,7 @@ import {
   type Checklist,
   type ChecklistEntry,
   checklistSchema,
+  countUnits,
 } from '@app/data/checklist';
 import { MAX_FILE_SIZE_BYTES } from '@app/data/limits';
 import { assertChecklistFileSize } from '@app/data/lists/checklistFile';
@@ -11,7 +12,6 @@ import { formatChecklist } from '@app/data/lists/formatChecklist';
 import { sanitizeFileName } from '@app/data/reports/fileName';
 import { serializeChecklist } from '@app/db/headers';
 import {
-  countUnits,
   getCurrentRevision,
   readEditorText,
   readEntries,

@@ -10,11 +10,9 @@ import type { AppThunk } from '@app/redux/types';
 import { type CodeMatch, findCodeMatches } from './codeMatches';
 import { selectSessionById, selectSessions } from './slice';
 
-export type { CodeMatch };
-
 const MAX_MATCH_COUNT = 200;
 
-interface CodeSearch {
+interface CodeSearchRequest {
   query: string;
   signal: AbortSignal;
   onProgress: ProgressListener;
@@ -45,7 +43,7 @@ function loadLogRecords(
 
 /** Searches one log at a time, newest session first. Resolves early once `signal` is aborted. */
 export function searchScannedCode(
-  search: CodeSearch,
+  search: CodeSearchRequest,
 ): AppThunk<Promise<CodeSearchSummary>> {
   return async (dispatch, getState) => {
     const query = trimCode(search.query);

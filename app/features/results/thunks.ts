@@ -7,7 +7,7 @@ import { createTextReport } from '@app/data/reports/textReport';
 import type { ResultLine } from '@app/data/session';
 import { serializeSession } from '@app/db/headers';
 import { readResultLines } from '@app/db/resultLines';
-import { readSessionData } from '@app/db/scanLog';
+import { readSessionData } from '@app/db/sessionData';
 import { requireFinishedSession } from '@app/features/history/slice';
 import { runOperation } from '@app/features/storage/operations';
 import { shareTextFile } from '@app/features/storage/sharing';

@@ -1,7 +1,9 @@
 import type { LogRecord } from '@app/data/scan';
-import { CameraFilter } from '@app/data/scanning/CameraFilter';
+import type { CameraFilter } from '@app/data/scanning/CameraFilter';
+import { createCameraFilter } from '@app/data/scanning/createCameraFilter';
 import type { ScanCounter } from '@app/data/scanning/ScanCounter';
-import { ScanLog, type SessionData } from '@app/db/scanLog';
+import { ScanLog } from '@app/db/scanLog';
+import { type SessionData } from '@app/db/sessionData';
 import type { KeyValueStorage } from '@app/modules/storage';
 
 /** The in-memory state of the session in progress. */
@@ -23,11 +25,7 @@ export class ActiveSession {
     this.id = id;
     this.counter = counter;
     this.log = new ScanLog(storage, id, records);
-    this.cameraFilter = new CameraFilter({
-      getCooldownMs,
-      findEntryCode: barcode => counter.matcher.findEntryCode(barcode),
-      isIgnored: barcode => counter.isIgnored(barcode.code),
-    });
+    this.cameraFilter = createCameraFilter(counter, getCooldownMs);
     this.scanCount = records.filter(record => record.type === 'scan').length;
   }
 

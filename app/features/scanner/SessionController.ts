@@ -1,6 +1,7 @@
 import type { LogRecord } from '@app/data/scan';
 import type { Session } from '@app/data/session';
-import { readLogRecords, type SessionData } from '@app/db/scanLog';
+import { readLogRecords } from '@app/db/scanLog';
+import { type SessionData } from '@app/db/sessionData';
 import type { KeyValueStorage } from '@app/modules/storage';
 
 import { ActiveSession } from './ActiveSession';

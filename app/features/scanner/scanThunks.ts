@@ -7,8 +7,6 @@ import { playScanFeedback } from './feedback';
 import { recordCorrection, recordScan } from './recording';
 import { ROWS_PER_PAGE, type ScannerState, updateScanner } from './slice';
 
-export { playScanFeedback };
-
 /** iOS reports no frame without a barcode, so a timeout also ends the hint. */
 const LABEL_HELD_TIMEOUT_MS = 500;
 

@@ -1,5 +1,5 @@
 import { DamagedDataError } from '@app/db/errors';
-import { readSessionData, type SessionData } from '@app/db/scanLog';
+import { readSessionData, type SessionData } from '@app/db/sessionData';
 import { selectSessionInProgress } from '@app/features/history/slice';
 import type { AppThunk } from '@app/redux/types';
 

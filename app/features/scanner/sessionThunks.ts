@@ -17,7 +17,8 @@ import {
 } from '@app/db/headers';
 import { writeResultLines } from '@app/db/resultLines';
 import { getCurrentRevision, readEntries } from '@app/db/revisions';
-import { readLogRecords, replayLog, writeLogRecords } from '@app/db/scanLog';
+import { readLogRecords, writeLogRecords } from '@app/db/scanLog';
+import { replayLog } from '@app/db/sessionData';
 import { replaceAtomically } from '@app/db/transactions';
 import { requireChecklist } from '@app/features/checklists/slice';
 import {

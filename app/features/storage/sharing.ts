@@ -1,12 +1,7 @@
+import type { TextFile } from '@app/data/reports/report';
 import type { AppThunk } from '@app/redux/types';
 
 import { translateErrors } from './operatorErrors';
-
-interface TextFile {
-  fileName: string;
-  mimeType: string;
-  textParts: Iterable<string>;
-}
 
 export function shareTextFile(file: TextFile): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { files }) =>

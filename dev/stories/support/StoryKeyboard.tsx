@@ -13,7 +13,7 @@ export function emitKeyboardShow(): void {
   });
 }
 
-/** Takes the room of an on-screen keyboard below `children`. */
+/** Occupies the area of an on-screen keyboard below `children`. */
 export function StoryKeyboard({ children }: PropsWithChildren): ReactElement {
   return (
     <>

@@ -2,11 +2,14 @@ import { useCallback, useRef, useState } from 'react';
 
 import { showToast } from '@app/components/ToastHost';
 import type { ChecklistEntry, Mode } from '@app/data/checklist';
-import { addScannedCode } from '@app/data/lists/addScannedCode';
-import { cleanScannedValue } from '@app/data/scanning/cleanScannedValue';
+import {
+  addScannedCode,
+  resolveScannedCode,
+} from '@app/data/lists/addScannedCode';
+import type { ScannedValue } from '@app/data/scanning/CodeMatcher';
 import type { ProblemText } from '@app/features/scanner/components/ProblemBanner';
+import { playScanFeedback } from '@app/features/scanner/feedback';
 import { useSuccessFlash } from '@app/features/scanner/hooks/useSuccessFlash';
-import { playScanFeedback } from '@app/features/scanner/scanThunks';
 import { useAppDispatch } from '@app/redux/hooks';
 
 import { useParseOptions } from './useParseOptions';
@@ -16,9 +19,11 @@ type AddedEntry = Pick<ChecklistEntry, 'code' | 'expectedQty'>;
 interface ScanAppender {
   /** The entries that were added or raised, newest first. */
   addedEntries: AddedEntry[];
+  /** Includes the scans that were refused. */
+  scanCount: number;
   problem: ProblemText | null;
   isFlashing: boolean;
-  addValue(scannedValue: string): void;
+  addScan(scannedValue: ScannedValue): void;
   dismissProblem(): void;
 }
 
@@ -34,14 +39,16 @@ export function useScanAppender(
   // A ref, because two scans can arrive before the next render.
   const text = useRef(initialText);
   const [addedEntries, setAddedEntries] = useState<AddedEntry[]>([]);
+  const [scanCount, setScanCount] = useState(0);
   const [problem, setProblem] = useState<ProblemText | null>(null);
 
-  const addValue = useCallback(
-    (scannedValue: string) => {
-      const code = cleanScannedValue(scannedValue);
+  const addScan = useCallback(
+    (scannedValue: ScannedValue) => {
+      const code = resolveScannedCode(text.current, scannedValue, options);
       if (code === '') {
         return;
       }
+      setScanCount(count => count + 1);
       const addition = addScannedCode(text.current, code, options);
       if (addition.outcome === 'duplicate' || addition.outcome === 'refused') {
         const title =
@@ -70,7 +77,8 @@ export function useScanAppender(
     addedEntries,
     problem,
     isFlashing,
-    addValue,
+    scanCount,
+    addScan,
     dismissProblem: () => setProblem(null),
   };
 }

@@ -6,9 +6,9 @@ import { formatDayAndTime, toMidSentenceDate } from '@app/data/dates';
 import { formatCount, joinDetails } from '@app/data/formatting';
 import { useAppSelector } from '@app/redux/hooks';
 
+import type { CodeMatch } from '../codeMatches';
 import { useSessionActions } from '../hooks/useSessionActions';
 import { selectSessionById } from '../slice';
-import type { CodeMatch } from '../thunks';
 
 /** Shows in which check a code was scanned, and when. */
 function CodeMatchRowView({

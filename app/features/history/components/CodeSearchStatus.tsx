@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ControlText } from '@app/components/ControlText';
 import { ProgressBar } from '@app/components/ProgressBar';
@@ -7,9 +7,9 @@ import { TextButton } from '@app/components/TextButton';
 import { formatCount } from '@app/data/formatting';
 import { METRICS } from '@app/theme';
 
-import type { CodeSearch } from '../hooks/useCodeSearch';
+import type { CodeSearchState } from '../hooks/useCodeSearch';
 
-function formatSearchStatus(search: CodeSearch): string {
+function formatSearchStatus(search: CodeSearchState): string {
   switch (search.status) {
     case 'searching':
       return 'Searching scanned codes…';
@@ -31,7 +31,7 @@ function formatSearchStatus(search: CodeSearch): string {
 }
 
 interface CodeSearchStatusProps {
-  search: CodeSearch;
+  search: CodeSearchState;
   onCancel(): void;
   onRestart(): void;
 }

@@ -2,13 +2,14 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
+import { type CodeMatch } from '../codeMatches';
 import { selectSessions } from '../slice';
-import { type CodeMatch, searchScannedCode } from '../thunks';
+import { searchScannedCode } from '../thunks';
 
 /** The pause in typing after which the scan logs are read. */
 const SEARCH_DELAY_MS = 350;
 
-export interface CodeSearch {
+export interface CodeSearchState {
   status: 'searching' | 'done' | 'cancelled' | 'failed';
   fraction: number;
   matches: CodeMatch[];
@@ -16,7 +17,7 @@ export interface CodeSearch {
   isTruncated: boolean;
 }
 
-const STARTED_SEARCH: CodeSearch = {
+const STARTED_SEARCH: CodeSearchState = {
   status: 'searching',
   fraction: 0,
   matches: [],
@@ -26,7 +27,7 @@ const STARTED_SEARCH: CodeSearch = {
 
 interface CodeSearchControls {
   /** `null` while `query` is empty. */
-  search: CodeSearch | null;
+  search: CodeSearchState | null;
   cancelSearch(): void;
   restartSearch(): void;
 }
@@ -48,7 +49,7 @@ export function useCodeSearch(query: string): CodeSearchControls {
     abortController.current = controller;
     const matches: CodeMatch[] = [];
 
-    function updateSearch(changes: Partial<CodeSearch>): void {
+    function updateSearch(changes: Partial<CodeSearchState>): void {
       if (!controller.signal.aborted) {
         setSearch(current => ({
           ...current,

@@ -12,12 +12,12 @@ import { filterByQuery } from '@app/data/search';
 import type { Session } from '@app/data/session';
 import { useAppSelector } from '@app/redux/hooks';
 
+import type { CodeMatch } from '../codeMatches';
 import { CodeMatchRow } from '../components/CodeMatchRow';
 import { CodeSearchStatus } from '../components/CodeSearchStatus';
 import { SessionRow } from '../components/SessionRow';
 import { useCodeSearch } from '../hooks/useCodeSearch';
 import { selectSessions } from '../slice';
-import type { CodeMatch } from '../thunks';
 
 type HistoryRow = Session | CodeMatch;
 

@@ -32,8 +32,7 @@ import {
   getMaxNumberLength,
   QuantityHeadingRow,
   QuantityResultRow,
-  SerialResultRow,
-} from '../components/ResultRows';
+} from '../components/QuantityTableRows';
 import { ResultsDetails } from '../components/ResultsDetails';
 import {
   createSearchSections,
@@ -41,6 +40,7 @@ import {
   type ResultRow,
 } from '../components/resultSections';
 import { ResultsSummary } from '../components/ResultsSummary';
+import { SerialResultRow } from '../components/SerialResultRow';
 import { useResultsActions } from '../hooks/useResultsActions';
 import { loadResultLines } from '../thunks';
 

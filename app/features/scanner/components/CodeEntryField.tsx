@@ -3,30 +3,27 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   AppTextInput,
-  type AppTextInputProps,
   VERBATIM_INPUT_PROPS,
 } from '@app/components/AppTextInput';
 import { Icon } from '@app/components/Icon';
 import { IconButton } from '@app/components/IconButton';
+import { selectSettings } from '@app/features/settings/slice';
 import { usePalette } from '@app/hooks/usePalette';
+import { useAppSelector } from '@app/redux/hooks';
 import { MAX_CONTROL_FONT_SCALE, METRICS } from '@app/theme';
 
-interface CodeEntryFieldProps extends Pick<
-  AppTextInputProps,
-  'onBlur' | 'onFocus'
-> {
-  /** Set to false to keep the keyboard open for the next code. */
-  shouldBlurOnSubmit?: boolean;
+interface CodeEntryFieldProps {
   onSubmit(value: string): void;
+  onTypingChange(isTyping: boolean): void;
 }
 
 /** The manual entry field, for a label that cannot be read. */
 export function CodeEntryField({
-  shouldBlurOnSubmit = false,
   onSubmit,
-  ...focusProps
+  onTypingChange,
 }: CodeEntryFieldProps): ReactElement {
   const palette = usePalette();
+  const { inputMode } = useAppSelector(selectSettings);
   const [text, setText] = useState('');
 
   function submitText(value: string): void {
@@ -43,11 +40,13 @@ export function CodeEntryField({
         placeholder="Type a code"
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         returnKeyType="done"
-        submitBehavior={shouldBlurOnSubmit ? 'blurAndSubmit' : 'submit'}
+        // A keyboard scanner needs the focus back. Otherwise the keyboard stays for the next code.
+        submitBehavior={inputMode === 'keyboard' ? 'blurAndSubmit' : 'submit'}
         style={styles.input}
         value={text}
         {...VERBATIM_INPUT_PROPS}
-        {...focusProps}
+        onFocus={() => onTypingChange(true)}
+        onBlur={() => onTypingChange(false)}
         onChangeText={setText}
         // The native text, because `text` can lag behind fast typing.
         onSubmitEditing={event => submitText(event.nativeEvent.text)}

@@ -12,7 +12,8 @@ import { truncateMiddle } from '@app/data/truncateMiddle';
 import { CameraMessage } from './camera/CameraMessage';
 
 /** Long enough for another field to report that it took the focus. */
-const REFOCUS_INTERVAL_MS = 80;
+const REFOCUS_DELAY_MS = 80;
+const REFOCUS_RETRY_INTERVAL_MS = 600;
 const IDLE_DELAY_MS = 1000;
 const MAX_PENDING_TEXT_LENGTH = 16;
 
@@ -33,24 +34,32 @@ export function KeyboardScannerField({
   const input = useRef<TextInput>(null);
   const [buffer] = useState(() => new KeyboardScanBuffer());
   const [isFocused, setIsFocused] = useState(false);
-  const [stalledText, setStalledText] = useState('');
+  const [unterminatedText, setUnterminatedText] = useState('');
 
   useEffect(() => {
     if (isFocused || !shouldHoldFocus) {
       return undefined;
     }
-    const timer = setInterval(
+    const firstTimer = setTimeout(
       () => input.current?.focus(),
-      REFOCUS_INTERVAL_MS,
+      REFOCUS_DELAY_MS,
     );
-    return () => clearInterval(timer);
+    const retryTimer = setInterval(() => {
+      // After a native refusal, React Native ignores focus() until blur() resets its record.
+      input.current?.blur();
+      input.current?.focus();
+    }, REFOCUS_RETRY_INTERVAL_MS);
+    return () => {
+      clearTimeout(firstTimer);
+      clearInterval(retryTimer);
+    };
   }, [isFocused, shouldHoldFocus]);
 
   const handleIdle = useDebouncedCallback((fieldText: string) => {
     // Consumed here, so that it is not joined to the next scan.
     const pendingText = buffer.takeScan(fieldText);
     if (pendingText.trim() !== '') {
-      setStalledText(pendingText);
+      setUnterminatedText(pendingText);
       onIncompleteScan();
     } else if (buffer.isClearable) {
       input.current?.clear();
@@ -59,7 +68,7 @@ export function KeyboardScannerField({
 
   function submitScan(fieldText: string): void {
     onScan(buffer.takeScan(fieldText));
-    setStalledText('');
+    setUnterminatedText('');
     handleIdle(fieldText);
   }
 
@@ -78,19 +87,19 @@ export function KeyboardScannerField({
         />
       );
     }
-    if (stalledText !== '') {
+    if (unterminatedText !== '') {
       return (
         <CameraMessage
           icon="keyboard-return"
           title="Not counted: no Enter key"
-          message={`Got ${truncateMiddle(stalledText, MAX_PENDING_TEXT_LENGTH)}. Set the scanner to send Enter, then scan again.`}
+          message={`Got ${truncateMiddle(unterminatedText, MAX_PENDING_TEXT_LENGTH)}. Set the scanner to send Enter, then scan again.`}
         />
       );
     }
     return (
       <CameraMessage
         icon="barcode-scan"
-        title="Ready for the scanner"
+        title={isFocused ? 'Ready for the scanner' : 'One moment…'}
         message="Scan with a Bluetooth or built-in scanner. The camera is off."
       />
     );
@@ -119,12 +128,11 @@ export function KeyboardScannerField({
 }
 
 const styles = StyleSheet.create({
-  // It ignores touches, because a tap would move the caret into the consumed text.
+  // Too small to tap, because a tap would move the caret into the consumed text.
   input: {
     height: 1,
     minHeight: 1,
     opacity: 0,
-    pointerEvents: 'none',
     position: 'absolute',
     width: 1,
   },

@@ -7,7 +7,7 @@ import { selectSettings } from '@app/features/settings/slice';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { METRICS } from '@app/theme';
 
-import { undoLastScan } from '../scanThunks';
+import { requestTapScan, undoLastScan } from '../scanThunks';
 import { TapScanButton } from './TapScanButton';
 
 export function ScannerButtons({
@@ -20,10 +20,11 @@ export function ScannerButtons({
   const isComplete = useAppSelector(state =>
     isCheckComplete(state.scanner.totals),
   );
+  const lastScan = useAppSelector(state => state.scanner.lastScan);
   const canUndo = useAppSelector(state => state.scanner.canUndo);
 
   const incompleteVariant = isTapMode ? 'neutral' : 'primary';
-  // In tap mode, Scan takes the room of the other buttons' icons.
+  // In tap mode, the other buttons omit their icons to leave width for Scan.
   return (
     <View style={styles.row}>
       <ActionButton
@@ -31,14 +32,20 @@ export function ScannerButtons({
         icon={isTapMode ? undefined : 'undo'}
         variant="neutral"
         isDisabled={!canUndo}
+        style={styles.button}
         onPress={() => dispatch(undoLastScan())}
       />
-      {isTapMode && <TapScanButton />}
+      {isTapMode && (
+        <TapScanButton
+          lastScan={lastScan}
+          onRequestScan={() => dispatch(requestTapScan())}
+        />
+      )}
       <ActionButton
         label="Finish"
         icon={isTapMode ? undefined : 'flag-checkered'}
         variant={isComplete ? 'success' : incompleteVariant}
-        style={!isTapMode && styles.finishButton}
+        style={isTapMode ? styles.button : styles.finishButton}
         onPress={onFinish}
       />
     </View>
@@ -47,5 +54,6 @@ export function ScannerButtons({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: METRICS.gap },
-  finishButton: { flexGrow: 8, flexShrink: 0 },
+  button: { flexGrow: 1, flexShrink: 1 },
+  finishButton: { flexGrow: 8 },
 });

@@ -4,7 +4,6 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { IconButton } from '@app/components/IconButton';
 import { SearchField } from '@app/components/SearchField';
 import { TextButton } from '@app/components/TextButton';
-import { selectSettings } from '@app/features/settings/slice';
 import { usePalette } from '@app/hooks/usePalette';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { METRICS } from '@app/theme';
@@ -17,20 +16,15 @@ interface ScannerEntryBarProps {
   onTypingChange(isTyping: boolean): void;
 }
 
-/** The manual entry field, which gives way to the search field while a search is open. */
+/** The manual entry field, which the search field replaces while a search is open. */
 export function ScannerEntryBar({
   isKeyboardVisible,
   onTypingChange,
 }: ScannerEntryBarProps): ReactElement {
   const dispatch = useAppDispatch();
   const palette = usePalette();
-  const { inputMode } = useAppSelector(selectSettings);
   const query = useAppSelector(state => state.scanner.query);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const focusProps = {
-    onFocus: () => onTypingChange(true),
-    onBlur: () => onTypingChange(false),
-  };
 
   const setQuery = useCallback(
     (nextQuery: string) => dispatch(setScanListFilter({ query: nextQuery })),
@@ -44,38 +38,39 @@ export function ScannerEntryBar({
     onTypingChange(false);
   }
 
-  if (isSearchOpen) {
-    return (
-      <View style={styles.bar}>
-        <View style={styles.searchField}>
-          <SearchField
-            autoFocus
-            placeholder="Code or description"
-            value={query}
-            onChangeText={setQuery}
-            {...focusProps}
-          />
-        </View>
-        <TextButton label="Done" variant="headline" onPress={closeSearch} />
-      </View>
-    );
-  }
   return (
-    <View style={styles.bar}>
-      <CodeEntryField
-        shouldBlurOnSubmit={inputMode === 'keyboard'}
-        onSubmit={value => dispatch(submitCode(value, 'manual'))}
-        {...focusProps}
-      />
-      <IconButton
-        icon={isKeyboardVisible ? 'keyboard-close' : 'magnify'}
-        label={isKeyboardVisible ? 'Hide the keyboard' : 'Search this tab'}
-        style={[styles.button, { backgroundColor: palette.surface }]}
-        onPress={
-          isKeyboardVisible ? Keyboard.dismiss : () => setIsSearchOpen(true)
-        }
-      />
-    </View>
+    <>
+      {isSearchOpen && (
+        <View style={styles.bar}>
+          <View style={styles.searchField}>
+            <SearchField
+              autoFocus
+              placeholder="Code or description"
+              value={query}
+              onChangeText={setQuery}
+              onFocus={() => onTypingChange(true)}
+              onBlur={() => onTypingChange(false)}
+            />
+          </View>
+          <TextButton label="Done" variant="headline" onPress={closeSearch} />
+        </View>
+      )}
+      {/* It stays mounted, so that a half-typed code survives a search. */}
+      <View style={[styles.bar, isSearchOpen && styles.hidden]}>
+        <CodeEntryField
+          onSubmit={value => dispatch(submitCode(value, 'manual'))}
+          onTypingChange={onTypingChange}
+        />
+        <IconButton
+          icon={isKeyboardVisible ? 'keyboard-close' : 'magnify'}
+          label={isKeyboardVisible ? 'Hide the keyboard' : 'Search this tab'}
+          style={[styles.button, { backgroundColor: palette.surface }]}
+          onPress={
+            isKeyboardVisible ? Keyboard.dismiss : () => setIsSearchOpen(true)
+          }
+        />
+      </View>
+    </>
   );
 }
 
@@ -86,6 +81,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: METRICS.margin,
     paddingTop: METRICS.gap,
   },
+  hidden: { display: 'none' },
   searchField: { flex: 1 },
   button: { borderRadius: METRICS.radius },
 });

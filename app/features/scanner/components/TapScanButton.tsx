@@ -6,14 +6,18 @@ import { ActionButton } from '@app/components/ActionButton';
 import { showToast } from '@app/components/ToastHost';
 import { TAP_SCAN_TIMEOUT_MS } from '@app/data/scanning/thresholds';
 import { useOnChange } from '@app/hooks/useOnChange';
-import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
-import { requestTapScan } from '../scanThunks';
+interface TapScanButtonProps {
+  /** Any value that changes with each scan. */
+  lastScan: unknown;
+  onRequestScan(): void;
+}
 
-/** Requests one scan, and says so when the request expires without a barcode. */
-export function TapScanButton(): ReactElement {
-  const dispatch = useAppDispatch();
-  const lastScan = useAppSelector(state => state.scanner.lastScan);
+/** Requests one scan, and says so when the request expires without a barcode. It belongs in a row. */
+export function TapScanButton({
+  lastScan,
+  onRequestScan,
+}: TapScanButtonProps): ReactElement {
   const [isWaiting, setIsWaiting] = useState(false);
   const scheduleExpiry = useDebouncedCallback(() => {
     setIsWaiting(false);
@@ -26,7 +30,7 @@ export function TapScanButton(): ReactElement {
   });
 
   function requestScan(): void {
-    dispatch(requestTapScan());
+    onRequestScan();
     setIsWaiting(true);
     scheduleExpiry();
   }
@@ -43,5 +47,5 @@ export function TapScanButton(): ReactElement {
 
 const styles = StyleSheet.create({
   // A fixed basis keeps the width when the label changes.
-  button: { flexBasis: 110, flexGrow: 6 },
+  button: { flexBasis: 110, flexGrow: 6, flexShrink: 1 },
 });

@@ -12,8 +12,6 @@ import type { ProblemText } from './ProblemBanner';
 const MAX_INLINE_CODE_LENGTH = 14;
 const MAX_INLINE_DESCRIPTION_LENGTH = 36;
 
-export const HELD_LABEL_HINT = 'Counted. Move on to the next label.';
-
 const NEAR_MATCH_DIFFERENCES = {
   letter_case: 'letter case differs',
   leading_zeros: 'leading zeros differ',

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import type { CameraViewProps } from '../../camera';
-import { CameraPreview, type SessionState } from './CameraPreview';
+import { CameraSession, type CameraSessionState } from './CameraSession';
 import { useCameraAccess } from './useCameraAccess';
 
 export function CameraView({
@@ -10,7 +10,8 @@ export function CameraView({
 }: CameraViewProps): ReactElement | null {
   const { isActive, barcodeTypes } = previewProps;
   const access = useCameraAccess(isActive);
-  const [sessionState, setSessionState] = useState<SessionState>('starting');
+  const [sessionState, setSessionState] =
+    useState<CameraSessionState>('starting');
 
   const activeState =
     access.state === 'available' ? sessionState : access.state;
@@ -26,7 +27,7 @@ export function CameraView({
     return null;
   }
   return (
-    <CameraPreview
+    <CameraSession
       // Other barcode types need a new camera session.
       key={barcodeTypes.join()}
       {...previewProps}

@@ -1,24 +1,24 @@
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@app/components/ActionButton';
 import { EmptyState } from '@app/components/EmptyState';
 import { GroupedList } from '@app/components/GroupedList';
+import { IconButton } from '@app/components/IconButton';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import type { Mode } from '@app/data/checklist';
 import { formatCount } from '@app/data/formatting';
-import type { CameraFrame } from '@app/data/scan';
-import { CameraFilter } from '@app/data/scanning/CameraFilter';
-import { CameraPanel } from '@app/features/scanner/components/camera/CameraPanel';
 import { CodeEntryField } from '@app/features/scanner/components/CodeEntryField';
+import { InputModePanel } from '@app/features/scanner/components/InputModePanel';
 import { ProblemBanner } from '@app/features/scanner/components/ProblemBanner';
-import { HELD_LABEL_HINT } from '@app/features/scanner/components/scanMessages';
+import { TapScanButton } from '@app/features/scanner/components/TapScanButton';
 import { useKeepAwake } from '@app/features/scanner/hooks/useKeepAwake';
 import { selectSettings } from '@app/features/settings/slice';
 import { useIsKeyboardVisible } from '@app/hooks/useIsKeyboardVisible';
 import { useAppSelector } from '@app/redux/hooks';
 import { METRICS } from '@app/theme';
 
+import { useListlessCameraFilter } from '../../hooks/useListlessCameraFilter';
 import { useScanAppender } from '../../hooks/useScanAppender';
 import { EntryRow } from '../EntryRow';
 
@@ -41,57 +41,53 @@ export function AddByScanning({
   onChangeText,
   onDone,
 }: AddByScanningProps): ReactElement {
-  const { cooldownMs } = useAppSelector(selectSettings);
+  const isTapMode = useAppSelector(selectSettings).inputMode === 'tap';
   const isKeyboardVisible = useIsKeyboardVisible();
-  const { addedEntries, problem, isFlashing, addValue, dismissProblem } =
-    useScanAppender(mode, initialText, onChangeText);
-  const [isLabelHeld, setIsLabelHeld] = useState(false);
+  const [isTyping, setIsTyping] = useState(false);
+  const {
+    addedEntries,
+    scanCount,
+    problem,
+    isFlashing,
+    addScan,
+    dismissProblem,
+  } = useScanAppender(mode, initialText, onChangeText);
+  const { requestScan, ...cameraProps } = useListlessCameraFilter(addScan);
+  const addTypedCode = (code: string): void =>
+    addScan({ code, symbology: null });
   useKeepAwake();
-
-  // Every code counts as unlisted here, so the filter confirms it and discards misreads.
-  const filter = useMemo(
-    () =>
-      new CameraFilter({
-        getCooldownMs: () => cooldownMs,
-        findEntryCode: () => null,
-        isIgnored: () => false,
-      }),
-    [cooldownMs],
-  );
-  const handleFrame = useCallback(
-    (frame: CameraFrame) => {
-      const { scan, isHeld } = filter.processFrame(frame);
-      setIsLabelHeld(isHeld);
-      if (scan) {
-        addValue(scan.code);
-      }
-    },
-    [filter, addValue],
-  );
-  const handlePausedChange = useCallback(
-    (isPaused: boolean, timestampMs: number) =>
-      isPaused ? filter.pause(timestampMs) : filter.resume(timestampMs),
-    [filter],
-  );
 
   const problemSignal = problem ? 'problem' : 'none';
   return (
     <ScreenLayout
       title="Add by scanning"
       hasHeader={false}
-      footer={<ActionButton label="Done" icon="check" onPress={onDone} />}
+      footer={
+        <View style={styles.buttons}>
+          {isTapMode && (
+            <TapScanButton lastScan={scanCount} onRequestScan={requestScan} />
+          )}
+          <ActionButton
+            label="Done"
+            icon="check"
+            variant={isTapMode ? 'neutral' : 'primary'}
+            style={styles.doneButton}
+            onPress={onDone}
+          />
+        </View>
+      }
     >
-      <CameraPanel
+      <InputModePanel
+        {...cameraProps}
         heading="Add by scanning"
         signal={isFlashing ? 'success' : problemSignal}
         isCollapsed={isKeyboardVisible}
-        hint={isLabelHeld ? HELD_LABEL_HINT : undefined}
+        isTyping={isTyping}
         banner={
           problem && <ProblemBanner {...problem} onDismiss={dismissProblem} />
         }
         onBack={onDone}
-        onFrame={handleFrame}
-        onPausedChange={handlePausedChange}
+        onKeyboardScan={addTypedCode}
       />
       <View style={styles.list}>
         <GroupedList
@@ -102,6 +98,7 @@ export function AddByScanning({
               rows: addedEntries,
             },
           ]}
+          scrollResetKey={String(scanCount)}
           getRowKey={entry => entry.code}
           renderRow={entry => <EntryRow entry={entry} mode={mode} />}
           emptyState={
@@ -115,13 +112,22 @@ export function AddByScanning({
       <View
         style={[styles.entryBar, isKeyboardVisible && styles.aboveKeyboard]}
       >
-        <CodeEntryField shouldBlurOnSubmit onSubmit={addValue} />
+        <CodeEntryField onSubmit={addTypedCode} onTypingChange={setIsTyping} />
+        {isKeyboardVisible && (
+          <IconButton
+            icon="keyboard-close"
+            label="Hide the keyboard"
+            onPress={Keyboard.dismiss}
+          />
+        )}
       </View>
     </ScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: METRICS.gap },
+  doneButton: { flexGrow: 1 },
   list: { flex: 1 },
   entryBar: {
     flexDirection: 'row',

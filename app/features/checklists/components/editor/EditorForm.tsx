@@ -37,7 +37,7 @@ export function EditorForm({
 }: EditorFormProps): ReactElement {
   const isKeyboardVisible = useIsKeyboardVisible();
   const [isTextFocused, setIsTextFocused] = useState(false);
-  // The text box takes the name field's room while the keyboard is open for it.
+  // The name field is hidden while the keyboard is open for the text box.
   const isTextExpanded = isKeyboardVisible && isTextFocused;
 
   return (

@@ -17,7 +17,7 @@ import { truncateMiddle } from '@app/data/truncateMiddle';
 
 import { EntryRow } from '../EntryRow';
 
-/** A collapsed section shows this many rows, so that the sections below it stay within reach. */
+/** A collapsed section shows this many rows, so that the sections below it stay visible. */
 const COLLAPSED_ROW_COUNT = 3;
 const MAX_LINE_TEXT_LENGTH = 90;
 

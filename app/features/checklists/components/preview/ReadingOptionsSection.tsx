@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
-import type { MenuAction } from '@app/components/overlays/useActionMenu';
+import type { ActionMenuItem } from '@app/components/overlays/useActionMenu';
 import { useOverlays } from '@app/components/overlays/useOverlays';
 import { SwitchRow } from '@app/components/SwitchRow';
 import type { Mode } from '@app/data/checklist';
@@ -74,7 +74,7 @@ export function ReadingOptionsSection({
         columns: { ...(columns ?? FIRST_COLUMN_ONLY), [role]: index },
       });
     const columnActions = availableColumns.map(
-      ({ sample }, index): MenuAction => ({
+      ({ sample }, index): ActionMenuItem => ({
         label: `${formatColumnName(index)}${sample && `: ${truncateMiddle(sample, MAX_LABEL_LENGTH)}`}`,
         icon: columns?.[role] === index ? 'radiobox-marked' : 'radiobox-blank',
         onSelect: () => selectColumn(index),

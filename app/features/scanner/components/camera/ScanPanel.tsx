@@ -1,6 +1,6 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ControlText } from '@app/components/ControlText';
@@ -14,7 +14,7 @@ export interface ScanPanelProps {
   /** A title, or an element that replaces it. */
   heading: string | ReactElement;
   signal: ScanSignal;
-  /** Hides `children` to make room for the on-screen keyboard. */
+  /** Hides `children` while the on-screen keyboard is open. */
   isCollapsed: boolean;
   leadingControl?: ReactNode;
   /** Covers the hint and the controls, and never the scan frame. */

@@ -11,18 +11,18 @@ import type { DetectedBarcode } from './barcodeOutput';
 import { getRelativeCenter, type Size } from './geometry';
 import { useBarcodeOutput } from './useBarcodeOutput';
 
-export type SessionState = 'starting' | 'ready' | 'failed';
+export type CameraSessionState = 'starting' | 'ready' | 'failed';
 
-interface CameraPreviewProps extends Omit<CameraViewProps, 'onStatusChange'> {
+interface CameraSessionProps extends Omit<CameraViewProps, 'onStatusChange'> {
   device: CameraDevice;
-  onSessionStateChange(state: SessionState): void;
+  onSessionStateChange(state: CameraSessionState): void;
 }
 
 /** A torch or zoom request rejects when a later request or a stop cancels it. Scanning is unaffected. */
 function ignoreControlError(): void {}
 
 /** Runs one camera session. The camera permission must be granted. */
-export function CameraPreview({
+export function CameraSession({
   device,
   isActive,
   isTorchOn,
@@ -31,10 +31,11 @@ export function CameraPreview({
   scanFrame,
   onFrame,
   onSessionStateChange,
-}: CameraPreviewProps): ReactElement {
+}: CameraSessionProps): ReactElement {
   const cameraRef = useRef<CameraRef>(null);
   const [viewSize, setViewSize] = useState<Size>({ width: 0, height: 0 });
-  const [sessionState, setSessionState] = useState<SessionState>('starting');
+  const [sessionState, setSessionState] =
+    useState<CameraSessionState>('starting');
   const isRunning = isActive && sessionState === 'ready';
 
   useEffect(() => {

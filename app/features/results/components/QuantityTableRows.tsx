@@ -3,10 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@app/components/AppText';
 import { ControlText } from '@app/components/ControlText';
-import { Icon } from '@app/components/Icon';
-import { ListRow } from '@app/components/ListRow';
 import {
-  formatCount,
   formatDifference,
   formatNumber,
   joinDetails,
@@ -22,39 +19,14 @@ const MIN_COLUMN_WIDTHS = [62, 62, 44];
 /** With large text, a long number shrinks to fit its column. */
 const NUMBER_PROPS = { adjustsFontSizeToFit: true, numberOfLines: 1 };
 
-function formatLineDetails(
-  line: ResultLine,
-  scanText: string | false,
-): string | undefined {
-  return (
-    joinDetails(line.description, scanText, line.carried && 'Carried over') ||
-    undefined
-  );
-}
-
-export function SerialResultRow({ line }: { line: ResultLine }): ReactElement {
-  const { icon, tone } = CATEGORY_APPEARANCES[line.category];
-  const scanText =
-    line.counted > 1 && `Scanned ${formatCount(line.counted, 'time')}`;
-  return (
-    <ListRow
-      accessible
-      title={line.code}
-      titleVariant="code"
-      subtitle={formatLineDetails(line, scanText)}
-      leading={<Icon name={icon} color={tone} />}
-    />
-  );
-}
-
-interface TableLayout {
+interface ColumnLayout {
   numberColumnWidths: number[];
   /** Whether the numbers stand below the code, because both do not fit on one line. */
   isStacked: boolean;
 }
 
 /** `maxNumberLength` is the length of the longest number in the table. */
-function useTableLayout(maxNumberLength: number): TableLayout {
+function useColumnLayout(maxNumberLength: number): ColumnLayout {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const numberScale = Math.min(fontScale, MAX_CONTROL_FONT_SCALE);
   const numberColumnWidths = MIN_COLUMN_WIDTHS.map(
@@ -71,7 +43,7 @@ function useTableLayout(maxNumberLength: number): TableLayout {
 }
 
 interface TableRowProps {
-  layout: TableLayout;
+  layout: ColumnLayout;
   firstCell: ReactNode;
   numberCells: ReactElement[];
   accessibilityLabel?: string;
@@ -107,7 +79,7 @@ export function QuantityHeadingRow({
 }: {
   maxNumberLength: number;
 }): ReactElement {
-  const layout = useTableLayout(maxNumberLength);
+  const layout = useColumnLayout(maxNumberLength);
   const [codeHeading, ...numberHeadings] = [
     'Code',
     'Expected',
@@ -136,8 +108,8 @@ export function QuantityResultRow({
   line,
   maxNumberLength,
 }: QuantityResultRowProps): ReactElement {
-  const layout = useTableLayout(maxNumberLength);
-  const details = formatLineDetails(line, false);
+  const layout = useColumnLayout(maxNumberLength);
+  const details = joinDetails(line.description, line.carried && 'Carried over');
   const expectedText = formatNumber(line.expected);
   const countedText = formatNumber(line.counted);
   const differenceText = formatDifference(line.diff);
@@ -148,7 +120,7 @@ export function QuantityResultRow({
       firstCell={
         <>
           <AppText variant="code">{line.code}</AppText>
-          {details && (
+          {details !== '' && (
             <AppText variant="detail" color="secondaryText">
               {details}
             </AppText>
