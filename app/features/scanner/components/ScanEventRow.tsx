@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { ControlText } from '@app/components/ControlText';
 import { Icon } from '@app/components/Icon';
@@ -49,37 +49,43 @@ function ScanEventRowView({
   const visibleCode = truncateMiddle(row.code, MAX_VISIBLE_CODE_LENGTH);
   const details = formatRowDetails(row, mode);
   return (
-    <View style={styles.row}>
+    // The whole row is a touch target. A screen reader gets the buttons inside it.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      style={styles.row}
+      onPress={() => onPress(row)}
+    >
       <PressableView
         accessibilityLabel={`${visibleCode}, ${details}, ${BADGE_APPEARANCES[status].label}`}
         accessibilityHint="Shows the actions for this scan"
-        style={styles.scan}
+        style={styles.texts}
         onPress={() => onPress(row)}
       >
-        <View style={styles.texts}>
-          <ControlText variant="code">{visibleCode}</ControlText>
-          <ControlText variant="detail" color="secondaryText" numberOfLines={2}>
-            {details}
-          </ControlText>
-        </View>
-        <StatusBadge status={status} />
+        <ControlText variant="code">{visibleCode}</ControlText>
+        <ControlText variant="detail" color="secondaryText" numberOfLines={2}>
+          {details}
+        </ControlText>
       </PressableView>
-      {hasQuantityButton && (
-        <PressableView
-          accessibilityLabel={`Change quantity, now ${formatNumber(row.quantity)}`}
-          style={[
-            styles.quantityButton,
-            { backgroundColor: palette.primaryContainer },
-          ]}
-          onPress={() => onEditQuantity(row)}
-        >
-          <ControlText variant="label" color="primary">
-            × {formatNumber(row.quantity)}
-          </ControlText>
-          <Icon name="pencil" size={15} color="primary" />
-        </PressableView>
-      )}
-    </View>
+      <View style={styles.trailing}>
+        {hasQuantityButton && (
+          <PressableView
+            accessibilityLabel={`Change quantity, now ${formatNumber(row.quantity)}`}
+            style={[
+              styles.quantityButton,
+              { backgroundColor: palette.primaryContainer },
+            ]}
+            onPress={() => onEditQuantity(row)}
+          >
+            <ControlText variant="label" color="primary">
+              × {formatNumber(row.quantity)}
+            </ControlText>
+            <Icon name="pencil" size={15} color="primary" />
+          </PressableView>
+        )}
+        <StatusBadge status={status} />
+      </View>
+    </Pressable>
   );
 }
 
@@ -89,21 +95,16 @@ export const ScanEventRow = memo(ScanEventRowView);
 const styles = StyleSheet.create({
   row: {
     alignItems: 'center',
-    flexDirection: 'row',
-    gap: METRICS.gap,
-    paddingLeft: METRICS.margin,
-    paddingRight: 12,
-  },
-  scan: {
-    alignItems: 'center',
     columnGap: METRICS.gap,
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    paddingVertical: 9,
-    rowGap: 4,
+    justifyContent: 'flex-end',
+    paddingLeft: METRICS.margin,
+    paddingRight: 12,
+    paddingVertical: 5,
   },
-  texts: { flexBasis: 112, flexGrow: 1 },
+  texts: { flexBasis: 112, flexGrow: 1, paddingVertical: 4 },
+  trailing: { alignItems: 'center', flexDirection: 'row', gap: METRICS.gap },
   quantityButton: {
     alignItems: 'center',
     borderRadius: 10,
