@@ -10,7 +10,8 @@ import {
   restoreBackup,
   shareBackup,
 } from '@app/features/settings/backupThunks';
-import { launchApp, retryUnsavedWrites } from '@app/features/storage/thunks';
+import { saveChanges } from '@app/features/storage/operations';
+import { launchApp } from '@app/features/storage/thunks';
 import { createStore } from '@app/redux/createStore';
 
 import { buildChecklistDraft } from './builders';
@@ -73,7 +74,7 @@ export class TestApp {
   }
 
   waitForWrites() {
-    return this.dispatch(retryUnsavedWrites());
+    return this.dispatch(saveChanges());
   }
 
   /** Runs a whole session, and returns its id. */

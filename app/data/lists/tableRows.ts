@@ -1,3 +1,5 @@
+import Papa from 'papaparse';
+
 import { trimCode } from '../codeText';
 import { unquoteCell } from './cells';
 import type { EntryCollector } from './EntryCollector';
@@ -6,12 +8,18 @@ import { isBareLine } from './lines';
 import { isNumberContinuation, parseQuantity } from './quantity';
 import { REJECTION_REASONS, SKIP_REASONS } from './reasons';
 import { findRowEnd, getQuoteState, spansSeveralRows } from './rowBoundaries';
-import { parseComplexRows, type Row, splitSimpleRow } from './tableCells';
 
 const ZERO = /^0+(?:[.,]0+)?$/;
 const LINE_BREAKS = /\n+/g;
 /** The cells of a batch are freed before the garbage collector has to move them. */
 const ROWS_PER_BATCH = 500;
+
+/** A well-formed CSV row. */
+interface Row {
+  /** The number of its first line. */
+  lineNo: number;
+  text: string;
+}
 
 function getCell(cells: readonly string[], column: number | null): string {
   const cell = column === null ? undefined : cells[column];
@@ -48,7 +56,7 @@ function readRow(
   }
   const codeCell = getCell(cells, columns.code);
   let descriptionCell = getCell(cells, columns.description);
-  if (row.cells === null && text.includes('\n')) {
+  if (text.includes('\n')) {
     if (codeCell.includes('\n')) {
       return REJECTION_REASONS.codeLineBreak;
     }
@@ -79,10 +87,14 @@ function readRows(
   rows: readonly Row[],
   table: TableLayout,
 ): void {
-  const complexRows = parseComplexRows(rows, table.separator);
-  let complexIndex = 0;
-  rows.forEach(row => {
-    const cells = row.cells ?? complexRows[complexIndex++] ?? [];
+  // The outer line breaks exempt the first row from BOM removal and let the last one end in spaces.
+  const csvText = `\n${rows.map(row => row.text).join('\n')}\n`;
+  const { data } = Papa.parse<string[]>(csvText, {
+    delimiter: table.separator,
+    newline: '\n',
+  });
+  rows.forEach((row, index) => {
+    const cells = data[index + 1] ?? [];
     const reason = readRow(collector, row, cells, table);
     if (reason !== null) {
       const text = trimCode(row.text.split('\n').join(' '));
@@ -118,8 +130,7 @@ export function readTableRows(
       collector.skipLine(lineNo, trimmedText, SKIP_REASONS.header);
       continue;
     }
-    const cells = splitSimpleRow(text, table.separator);
-    let state = cells ? 'closed' : getQuoteState(text, table.separator);
+    let state = getQuoteState(text, table.separator);
     if (state === 'open' && index >= failedSearchIndex) {
       const { lastIndex, isClosed } = findRowEnd(
         lines,
@@ -137,7 +148,7 @@ export function readTableRows(
       }
     }
     if (state === 'closed') {
-      rows.push({ lineNo, text, cells });
+      rows.push({ lineNo, text });
     } else {
       collector.rejectLine(
         lineNo,

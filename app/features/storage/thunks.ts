@@ -5,10 +5,8 @@ import { loadSessionInProgress } from '@app/features/scanner/sessionLoading';
 import type { AppThunk } from '@app/redux/types';
 
 import { deleteItems } from './deletion';
-import { removeUnusedKeys, saveChanges } from './operations';
+import { removeUnusedKeys } from './operations';
 import { applyHeaderChanges, setLaunchStatus } from './slice';
-
-export { saveChanges as retryUnsavedWrites };
 
 function loadStoredState(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, context) => {

@@ -10,7 +10,8 @@ import {
   startSession,
 } from '@app/features/scanner/sessionThunks';
 import { updateSettings } from '@app/features/settings/slice';
-import { launchApp, retryUnsavedWrites } from '@app/features/storage/thunks';
+import { saveChanges } from '@app/features/storage/operations';
+import { launchApp } from '@app/features/storage/thunks';
 import type { Services } from '@app/modules/services';
 import { createStore } from '@app/redux/createStore';
 
@@ -53,7 +54,7 @@ export class StoryDevice {
 
   async updateSettings(changes: Partial<Settings>): Promise<void> {
     this.dispatch(updateSettings(changes));
-    await this.dispatch(retryUnsavedWrites());
+    await this.dispatch(saveChanges());
   }
 
   saveList({ name, mode, text }: ListSample): Promise<Checklist> {
@@ -88,7 +89,7 @@ export class StoryDevice {
       this.dispatch(submitCode(code, 'keyboard'));
       this.dispatch(setScanQuantity(eventIndex, quantity));
     });
-    await this.dispatch(retryUnsavedWrites());
+    await this.dispatch(saveChanges());
     return checklist;
   }
 

@@ -2,9 +2,9 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
-import { type CodeMatch } from '../codeMatches';
+import type { CodeMatch } from '../codeMatches';
+import { searchScannedCode } from '../searchThunks';
 import { selectSessions } from '../slice';
-import { searchScannedCode } from '../thunks';
 
 /** The pause in typing after which the scan logs are read. */
 const SEARCH_DELAY_MS = 350;

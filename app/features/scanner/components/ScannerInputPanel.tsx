@@ -1,7 +1,7 @@
 import { type ReactElement, useCallback } from 'react';
 
 import type { CameraFrame } from '@app/data/scan';
-import { retryUnsavedWrites } from '@app/features/storage/thunks';
+import { saveChanges } from '@app/features/storage/operations';
 import { useAppNavigation } from '@app/navigation/routes';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
@@ -55,7 +55,7 @@ export function ScannerInputPanel({
       accessibilityLabel="Scans are not saved. Retry"
       icon="content-save-alert"
       text="Not saved · Retry"
-      onPress={() => dispatch(retryUnsavedWrites())}
+      onPress={() => dispatch(saveChanges())}
     />
   );
   return (

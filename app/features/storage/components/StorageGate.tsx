@@ -8,7 +8,8 @@ import { useIsAppActive } from '@app/hooks/useIsAppActive';
 import { useOnChange } from '@app/hooks/useOnChange';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
-import { launchApp, retryUnsavedWrites } from '../thunks';
+import { saveChanges } from '../operations';
+import { launchApp } from '../thunks';
 
 const LAUNCH_ERRORS = {
   read_failed: {
@@ -35,7 +36,7 @@ export function StorageGate({ children }: PropsWithChildren): ReactNode {
     dispatch(launchApp());
   }, [dispatch]);
   useOnChange(failedWriteCount, () => showToast('error', 'Could not save'));
-  useOnChange(useIsAppActive(), () => dispatch(retryUnsavedWrites()));
+  useOnChange(useIsAppActive(), () => dispatch(saveChanges()));
 
   if (launchStatus === 'ready') {
     return children;

@@ -6,7 +6,8 @@ import { useOverlays } from '@app/components/overlays/useOverlays';
 import { formatCount } from '@app/data/formatting';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 
-import { deleteDamagedItems, retryUnsavedWrites } from '../thunks';
+import { saveChanges } from '../operations';
+import { deleteDamagedItems } from '../thunks';
 
 /** Reports unsaved changes and damaged headers. Renders nothing when storage is healthy. */
 export function StorageNotices(): ReactElement | null {
@@ -42,7 +43,7 @@ export function StorageNotices(): ReactElement | null {
         <NoticeRow
           tone="error"
           text="Your latest changes are not saved. Free up space on this phone, then tap here to retry."
-          onPress={() => dispatch(retryUnsavedWrites())}
+          onPress={() => dispatch(saveChanges())}
         />
       )}
       {damagedHeaderCount > 0 && (

@@ -2,7 +2,8 @@ import { undoLastScan } from '@app/features/scanner/scanThunks';
 
 import { buildCodes } from '../../../test/builders';
 import { TestApp } from '../../../test/TestApp';
-import { deleteSession, searchScannedCode } from './thunks';
+import { searchScannedCode } from './searchThunks';
+import { deleteSession } from './thunks';
 
 let app;
 let list;
@@ -71,6 +72,14 @@ test('marks a code as undone only when all its scans are', async () => {
     { code: 'Q1', scanCount: 1, undone: false },
     { code: 'Q2', scanCount: 1, undone: true },
   ]);
+});
+
+test('searches more sessions than one group of reads holds', async () => {
+  for (let index = 0; index < 45; index += 1) {
+    await app.completeSession(list.id, [`Q${index}`]);
+  }
+
+  expect((await searchCode('Q')).matches).toHaveLength(45);
 });
 
 test('stops at 200 matches', async () => {
