@@ -1,4 +1,10 @@
-import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useMemo,
+  useRef,
+} from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useIsKeyboardVisible } from '@app/hooks/useIsKeyboardVisible';
@@ -69,6 +75,8 @@ export function GroupedList<Row>({
   onEndReached,
 }: GroupedListProps<Row>): ReactElement {
   const items = useMemo(() => flattenSections(sections), [sections]);
+  // False for the first render, so that a new screen appears before its rows are rendered.
+  const isMounted = useDeferredValue(true, false);
   const list = useRef<FlatList<ListItem<Row>>>(null);
   const isKeyboardVisible = useIsKeyboardVisible();
   useOnChange(scrollResetKey, () =>
@@ -100,7 +108,7 @@ export function GroupedList<Row>({
   return (
     <FlatList
       ref={list}
-      data={items}
+      data={isMounted ? items : []}
       renderItem={renderItem}
       keyExtractor={item =>
         item.type === 'row'
@@ -113,8 +121,8 @@ export function GroupedList<Row>({
       removeClippedSubviews={false}
       tabIndex={0}
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      ListEmptyComponent={emptyState}
+      ListFooterComponent={isMounted ? footer : null}
+      ListEmptyComponent={items.length === 0 ? emptyState : null}
       contentContainerStyle={styles.content}
       // Dragging must not blur a keyboard scanner's field.
       keyboardDismissMode={isKeyboardVisible ? 'on-drag' : 'none'}

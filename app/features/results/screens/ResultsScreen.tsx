@@ -69,6 +69,8 @@ function SessionResults({
   const [category, setCategory] = useState(() => getInitialCategory(session));
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
+  // The tab and the field respond at once, and the rows follow.
+  const deferredCategory = useDeferredValue(category);
   const isSearching = deferredQuery !== '';
 
   const loadedLines = useLoadedValue(
@@ -86,8 +88,8 @@ function SessionResults({
     () =>
       isSearching
         ? createSearchSections(lines ?? [], mode, deferredQuery)
-        : createTabSections(lines ?? [], mode, category),
-    [lines, mode, category, deferredQuery, isSearching],
+        : createTabSections(lines ?? [], mode, deferredCategory),
+    [lines, mode, deferredCategory, deferredQuery, isSearching],
   );
 
   function renderRow(row: ResultRow): ReactElement {
@@ -165,8 +167,10 @@ function SessionResults({
             {!lines && <LoadingState label="Loading the lines…" />}
             {lines &&
               !isSearching &&
-              session.categoryCounts[category] === 0 && (
-                <EmptyState title={CATEGORY_APPEARANCES[category].emptyText} />
+              session.categoryCounts[deferredCategory] === 0 && (
+                <EmptyState
+                  title={CATEGORY_APPEARANCES[deferredCategory].emptyText}
+                />
               )}
           </View>
         }
