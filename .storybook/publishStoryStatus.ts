@@ -33,6 +33,13 @@ function waitUntilDomIsIdle(): Promise<void> {
   });
 }
 
+function waitForFiniteAnimations(): Promise<unknown> {
+  const animations = document
+    .getAnimations()
+    .filter(({ effect }) => effect?.getTiming().iterations !== Infinity);
+  return Promise.allSettled(animations.map(({ finished }) => finished));
+}
+
 /**
  * Sets `data-story-status` on the root element to `success` or `error` once the
  * story's play function and animations have ended. `openStory` waits for it.
@@ -42,6 +49,7 @@ export function publishStoryStatus(): void {
     .getChannel()
     .on(STORY_FINISHED, async ({ status }: StoryFinishedPayload) => {
       await waitUntilDomIsIdle();
+      await waitForFiniteAnimations();
       document.documentElement.dataset.storyStatus = status;
     });
 }

@@ -12,6 +12,7 @@ import { useOnChange } from '@app/hooks/useOnChange';
 import { METRICS } from '@app/theme';
 
 import { GroupedCell } from './GroupedCell';
+import { LoadingState } from './LoadingState';
 import { SectionTitle } from './SectionText';
 
 export interface GroupedListSection<Row> {
@@ -42,8 +43,10 @@ type ListItem<Row> =
 
 /** Enough rows to fill a tall phone. */
 const INITIAL_ITEM_COUNT = 14;
+/** Small batches keep the screen responsive while it fills. */
+const ITEMS_PER_BATCH = 5;
 /** The rendered area, in screen heights. */
-const RENDER_WINDOW_SIZE = 5;
+const RENDER_WINDOW_SIZE = 3;
 
 function flattenSections<Row>(
   sections: readonly GroupedListSection<Row>[],
@@ -116,13 +119,16 @@ export function GroupedList<Row>({
           : item.section.key
       }
       initialNumToRender={INITIAL_ITEM_COUNT}
+      maxToRenderPerBatch={ITEMS_PER_BATCH}
       windowSize={RENDER_WINDOW_SIZE}
       // Android's default would detach a focused field in the header.
       removeClippedSubviews={false}
       tabIndex={0}
       ListHeaderComponent={header}
       ListFooterComponent={isMounted ? footer : null}
-      ListEmptyComponent={items.length === 0 ? emptyState : null}
+      ListEmptyComponent={
+        items.length === 0 ? emptyState : <LoadingState label="Loading…" />
+      }
       contentContainerStyle={styles.content}
       // Dragging must not blur a keyboard scanner's field.
       keyboardDismissMode={isKeyboardVisible ? 'on-drag' : 'none'}

@@ -1,14 +1,15 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { usePalette } from '@app/hooks/usePalette';
 
 import { AppText } from './AppText';
+import { DelayedFadeIn } from './DelayedFadeIn';
 
 export function LoadingState({ label }: { label: string }): ReactElement {
   const palette = usePalette();
   return (
-    <View style={styles.container}>
+    <DelayedFadeIn style={styles.container}>
       <ActivityIndicator
         accessibilityLabel={label}
         size="large"
@@ -17,7 +18,7 @@ export function LoadingState({ label }: { label: string }): ReactElement {
       <AppText aria-hidden variant="callout" color="secondaryText">
         {label}
       </AppText>
-    </View>
+    </DelayedFadeIn>
   );
 }
 

@@ -1,11 +1,11 @@
 import { type ReactElement, useEffect } from 'react';
 import { ActivityIndicator, BackHandler, StyleSheet, View } from 'react-native';
-import Animated, { css } from 'react-native-reanimated';
 
 import { usePalette } from '@app/hooks/usePalette';
 import { SCRIM_COLOR } from '@app/theme';
 
 import { AppText } from './AppText';
+import { DelayedFadeIn } from './DelayedFadeIn';
 import { ProgressBar } from './ProgressBar';
 
 export interface TaskProgress {
@@ -31,7 +31,7 @@ export function ProgressOverlay({
 
   return (
     <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
-      <Animated.View style={[styles.scrim, animations.delayedFadeIn]}>
+      <DelayedFadeIn style={styles.scrim}>
         <View style={[styles.card, { backgroundColor: palette.surface }]}>
           {fraction === null && (
             <ActivityIndicator
@@ -47,21 +47,10 @@ export function ProgressOverlay({
             <ProgressBar label={label} fraction={fraction} />
           )}
         </View>
-      </Animated.View>
+      </DelayedFadeIn>
     </View>
   );
 }
-
-// The delay hides the overlay of a quick task. The animation runs off the
-// JavaScript thread, so it also appears while a task blocks that thread.
-const animations = css.create({
-  delayedFadeIn: {
-    animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
-    animationDelay: 150,
-    animationDuration: 100,
-    animationFillMode: 'backwards',
-  },
-});
 
 const styles = StyleSheet.create({
   scrim: {

@@ -65,7 +65,7 @@ function readPackageLicense(directory: string): LicensedComponent {
     .find(candidate => /^licen[cs]e/i.test(candidate));
   const text =
     fileName === undefined
-      ? `Published under the ${license} license. The copyright holders are named at https://www.npmjs.com/package/${name}.`
+      ? `Published under the ${license} license. The copyright holders are named in the ${name} package.`
       : readTextFile(`${directory}/${fileName}`);
   return { name, version, license, text };
 }

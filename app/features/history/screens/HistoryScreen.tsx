@@ -1,7 +1,11 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 
 import { EmptyState } from '@app/components/EmptyState';
-import { GroupedList } from '@app/components/GroupedList';
+import {
+  GroupedList,
+  type GroupedListSection,
+} from '@app/components/GroupedList';
+import { LoadingState } from '@app/components/LoadingState';
 import { ScreenLayout } from '@app/components/ScreenLayout';
 import { ScrollContent } from '@app/components/ScrollContent';
 import { SearchField } from '@app/components/SearchField';
@@ -10,6 +14,7 @@ import { formatLongDay, formatTime, groupByDay } from '@app/data/dates';
 import { joinDetails } from '@app/data/formatting';
 import { filterByQuery } from '@app/data/search';
 import type { Session } from '@app/data/session';
+import { useLoadedValue } from '@app/hooks/useLoadedValue';
 import { useAppSelector } from '@app/redux/hooks';
 
 import type { CodeMatch } from '../codeMatches';
@@ -44,31 +49,38 @@ function renderRow(row: HistoryRow): ReactElement {
   return <SessionRow session={row} subtitle={subtitle} />;
 }
 
+function createDaySections(
+  sessions: readonly Session[],
+  query: string,
+): GroupedListSection<HistoryRow>[] {
+  const matchingSessions = filterByQuery(sessions, query, session => [
+    session.checklistSnapshotName,
+    session.reference,
+    session.checkedBy,
+    session.note,
+  ]);
+  return groupByDay(matchingSessions, session => session.startedAt).map(
+    day => ({
+      key: String(day.dayStartMs),
+      title: formatLongDay(day.dayStartMs),
+      rows: day.items,
+    }),
+  );
+}
+
 export function HistoryScreen(): ReactElement {
   const sessions = useAppSelector(selectSessions);
   const [query, setQuery] = useState('');
   const { search, cancelSearch, restartSearch } = useCodeSearch(query.trim());
 
-  const daySections = useMemo(() => {
-    const matchingSessions = filterByQuery(sessions, query, session => [
-      session.checklistSnapshotName,
-      session.reference,
-      session.checkedBy,
-      session.note,
-    ]);
-    return groupByDay(matchingSessions, session => session.startedAt).map(
-      day => ({
-        key: String(day.dayStartMs),
-        title: formatLongDay(day.dayStartMs),
-        rows: day.items,
-      }),
-    );
-  }, [sessions, query]);
+  const { value: daySections } = useLoadedValue(
+    useCallback(() => createDaySections(sessions, query), [sessions, query]),
+  );
   const matches = search?.matches;
   const sections = useMemo(
     () => [
       { key: 'codes', title: 'Scanned codes', rows: matches ?? [] },
-      ...daySections,
+      ...(daySections ?? []),
     ],
     [matches, daySections],
   );
@@ -83,6 +95,13 @@ export function HistoryScreen(): ReactElement {
             message="Start a check from the home screen. Its result and every scan are kept here."
           />
         </ScrollContent>
+      </ScreenLayout>
+    );
+  }
+  if (daySections === null) {
+    return (
+      <ScreenLayout title="History">
+        <LoadingState label="Loading the checks…" />
       </ScreenLayout>
     );
   }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@app/components/AppText';
@@ -104,7 +104,7 @@ interface QuantityResultRowProps {
   maxNumberLength: number;
 }
 
-export function QuantityResultRow({
+function QuantityResultRowView({
   line,
   maxNumberLength,
 }: QuantityResultRowProps): ReactElement {
@@ -141,6 +141,9 @@ export function QuantityResultRow({
     />
   );
 }
+
+/** Memoized, so that a keystroke or a tab change does not render it again. */
+export const QuantityResultRow = memo(QuantityResultRowView);
 
 /** Returns the length of the longest number that `lines` show, with its sign. */
 export function getMaxNumberLength(lines: readonly ResultLine[]): number {

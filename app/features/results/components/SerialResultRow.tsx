@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Icon } from '@app/components/Icon';
 import { ListRow } from '@app/components/ListRow';
@@ -7,7 +7,7 @@ import type { ResultLine } from '@app/data/session';
 
 import { CATEGORY_APPEARANCES } from './categoryAppearances';
 
-export function SerialResultRow({ line }: { line: ResultLine }): ReactElement {
+function SerialResultRowView({ line }: { line: ResultLine }): ReactElement {
   const { icon, tone } = CATEGORY_APPEARANCES[line.category];
   const scanText =
     line.counted > 1 && `Scanned ${formatCount(line.counted, 'time')}`;
@@ -27,3 +27,6 @@ export function SerialResultRow({ line }: { line: ResultLine }): ReactElement {
     />
   );
 }
+
+/** Memoized, so that a keystroke or a tab change does not render it again. */
+export const SerialResultRow = memo(SerialResultRowView);
