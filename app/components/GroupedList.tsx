@@ -41,8 +41,8 @@ type ListItem<Row> =
   | { type: 'title'; section: GroupedListSection<Row> }
   | { type: 'row'; section: GroupedListSection<Row>; row: Row; index: number };
 
-/** Enough rows to fill a tall phone. */
-const INITIAL_ITEM_COUNT = 14;
+/** The items of the first batch. */
+const INITIAL_ITEM_COUNT = 8;
 /** Small batches keep the screen responsive while it fills. */
 const ITEMS_PER_BATCH = 5;
 /** The rendered area, in screen heights. */

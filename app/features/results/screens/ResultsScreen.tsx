@@ -5,10 +5,11 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@app/components/ActionButton';
 import { ButtonRow } from '@app/components/ButtonRow';
+import { DelayedFadeIn } from '@app/components/DelayedFadeIn';
 import { EmptyState } from '@app/components/EmptyState';
 import { ErrorState } from '@app/components/ErrorState';
 import { GroupedList } from '@app/components/GroupedList';
@@ -185,6 +186,14 @@ function SessionResults({
         }
         footer={isSearching ? undefined : <ResultsDetails session={session} />}
       />
+      {category !== deferredCategory && (
+        <DelayedFadeIn style={styles.pendingIndicator}>
+          <ActivityIndicator
+            accessibilityLabel="Loading the lines…"
+            size="large"
+          />
+        </DelayedFadeIn>
+      )}
     </ScreenLayout>
   );
 }
@@ -202,5 +211,10 @@ export function ResultsScreen({
 }
 
 const styles = StyleSheet.create({
+  pendingIndicator: {
+    alignSelf: 'center',
+    bottom: METRICS.margin,
+    position: 'absolute',
+  },
   header: { gap: METRICS.gap, paddingTop: 4 },
 });
