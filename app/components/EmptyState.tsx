@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@app/hooks/usePalette';
 import { METRICS, type Tone } from '@app/theme';

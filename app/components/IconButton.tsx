@@ -1,5 +1,5 @@
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { type ColorName, METRICS } from '@app/theme';
 

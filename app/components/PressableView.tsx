@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -5,7 +6,6 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import type { ReactElement } from 'react';
 
 interface PressableViewProps extends PressableProps {
   style?: StyleProp<ViewStyle>;

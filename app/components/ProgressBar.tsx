@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@app/hooks/usePalette';
 import type { ColorName } from '@app/theme';

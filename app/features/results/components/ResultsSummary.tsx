@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { SegmentedTabs } from '@app/components/SegmentedTabs';
 import { SummaryTile, SummaryTileGrid } from '@app/components/SummaryTile';

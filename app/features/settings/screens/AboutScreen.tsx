@@ -1,5 +1,5 @@
-import { Image, StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
+import { Image, StyleSheet } from 'react-native';
 
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';

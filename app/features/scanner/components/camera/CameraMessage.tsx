@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ControlText } from '@app/components/ControlText';
 import { Icon, type IconName } from '@app/components/Icon';

@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@app/components/ActionButton';
 import { useOverlays } from '@app/components/overlays/useOverlays';
