@@ -1,13 +1,14 @@
 import type { StoryObj } from '@storybook/react-vite';
 
-import { ButtonRow } from './ButtonRow';
+import { ListRow } from './ListRow';
+import { ListSection } from './ListSection';
 import { StatusBadge } from './StatusBadge';
 
 export default { title: 'Components/StatusBadge' };
 
 export const Statuses: StoryObj = {
   render: () => (
-    <ButtonRow>
+    <ListSection>
       {(
         [
           'ok',
@@ -20,8 +21,12 @@ export const Statuses: StoryObj = {
           'in_progress',
         ] as const
       ).map(status => (
-        <StatusBadge key={status} status={status} />
+        <ListRow
+          key={status}
+          title={status}
+          trailing={<StatusBadge status={status} />}
+        />
       ))}
-    </ButtonRow>
+    </ListSection>
   ),
 };

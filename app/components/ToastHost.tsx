@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
   // The margins leave the header's buttons uncovered.
   pill: {
     alignItems: 'center',
+    alignSelf: 'stretch',
     backgroundColor: DARK_PALETTE.controlFill,
     borderRadius: METRICS.touchTarget / 2,
     borderWidth: 2,
@@ -79,7 +80,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginHorizontal: 64,
     minHeight: METRICS.touchTarget,
-    minWidth: '60%',
     paddingHorizontal: 14,
   },
   text: { flexShrink: 1 },

@@ -1,3 +1,4 @@
+import { hideToast } from '@app/components/ToastHost';
 import { ignoreCode } from '@app/features/scanner/scanThunks';
 
 import { createScannerStory } from './support/createScannerStory';
@@ -113,6 +114,15 @@ export const CouldNotSave = createScannerStory({
     storage.isFull = true;
     await submitTypedCode('5CG41Q2067');
     await waitForText(/Not saved/);
+  },
+});
+
+export const Unsaved = createScannerStory({
+  operateApp: async ({ storage }) => {
+    storage.isFull = true;
+    await submitTypedCode('5CG41Q2067');
+    await waitForText('Could not save');
+    hideToast();
   },
 });
 

@@ -13,7 +13,7 @@ import {
 
 const MINUTES_PER_DAY = 24 * 60;
 
-export function createCodes(prefix: string, count: number): string[] {
+function createCodes(prefix: string, count: number): string[] {
   return Array.from(
     { length: count },
     (_, index) => `${prefix}${2041 + index}`,
