@@ -43,10 +43,8 @@ type ListItem<Row> =
 
 /** The items of the first batch. */
 const INITIAL_ITEM_COUNT = 8;
-/** Small batches keep the screen responsive while it fills. */
-const ITEMS_PER_BATCH = 5;
 /** The rendered area, in screen heights. */
-const RENDER_WINDOW_SIZE = 3;
+const RENDER_WINDOW_SIZE = 5;
 
 function flattenSections<Row>(
   sections: readonly GroupedListSection<Row>[],
@@ -119,7 +117,6 @@ export function GroupedList<Row>({
           : item.section.key
       }
       initialNumToRender={INITIAL_ITEM_COUNT}
-      maxToRenderPerBatch={ITEMS_PER_BATCH}
       windowSize={RENDER_WINDOW_SIZE}
       // Android's default would detach a focused field in the header.
       removeClippedSubviews={false}
